@@ -1,0 +1,15 @@
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+
+const DATABASE_SIZE_MB = '64';
+
+/** Raises the size limit of AsyncStorage's Android database from its default of 6 MB. */
+module.exports = function withAsyncStorageSize(config) {
+  return withGradleProperties(config, (gradleConfig) => {
+    gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      DATABASE_SIZE_MB,
+    );
+    return gradleConfig;
+  });
+};
