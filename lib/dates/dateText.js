@@ -1,0 +1,33 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { countDaysBetween, splitDateTime, toReferenceInstant } from './calendarDates.js';
+
+/** Formats a date or a UTC timestamp as "Mar 4, 2027". */
+export function formatCalendarDate(date) {
+  return format(parseISO(date), 'MMM d, yyyy');
+}
+
+/** Formats a date as "Thursday, March 4". */
+export function formatWeekdayDate(date) {
+  return format(parseISO(date), 'EEEE, MMMM d');
+}
+
+/** Formats a time as "9:05 AM". */
+export function formatClockTime(time) {
+  return format(toReferenceInstant(time), 'h:mm a');
+}
+
+/** Formats a date-time as "Mar 4, 2027, 9:05 AM". */
+export function formatLocalDateTime(dateTime) {
+  const { date, time } = splitDateTime(dateTime);
+  return `${formatCalendarDate(date)}, ${formatClockTime(time)}`;
+}
+
+/** Formats the distance from `today` to `date` as "Today", "In 3 days" or "Yesterday". */
+export function formatCountdown(date, today, t) {
+  const dayCount = countDaysBetween(today, date);
+  if (dayCount === 0) {
+    return t('dates.today');
+  }
+  return t(dayCount > 0 ? 'dates.inDays' : 'dates.daysAgo', { count: Math.abs(dayCount) });
+}

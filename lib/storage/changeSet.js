@@ -1,0 +1,57 @@
+// A change set is an array of `{ collection, partitionId, id, record }`, where a null `record` is a
+// removal. Applying one is idempotent, which lets launch replay a partly applied journal.
+import groupBy from 'lodash/groupBy.js';
+import { getPartitionId, selectRecords } from './selectors.js';
+
+export function putRecord(collection, record) {
+  return { collection, partitionId: getPartitionId(collection, record), id: record.id, record };
+}
+
+export function removeRecord(collection, record) {
+  return { ...putRecord(collection, record), record: null };
+}
+
+/**
+ * Returns the changes that store `record` when its `caseId` may differ from that of
+ * `previousRecord`, which is undefined for a new record.
+ */
+export function replaceRecord(collection, previousRecord, record) {
+  const hasMoved = previousRecord !== undefined && previousRecord.caseId !== record.caseId;
+  const removals = hasMoved ? [removeRecord(collection, previousRecord)] : [];
+  return [...removals, putRecord(collection, record)];
+}
+
+function applyToPartition(records, changes) {
+  const recordsById = new Map(records.map((record) => [record.id, record]));
+  for (const { id, record } of changes) {
+    if (record === null) {
+      recordsById.delete(id);
+    } else {
+      recordsById.set(id, record);
+    }
+  }
+  return [...recordsById.values()];
+}
+
+function applyToCollection(state, collection, changes) {
+  const partitions = { ...state[collection] };
+  for (const [partitionId, partitionChanges] of Object.entries(groupBy(changes, 'partitionId'))) {
+    const previousRecords = selectRecords(state, collection, partitionId);
+    const records = applyToPartition(previousRecords, partitionChanges);
+    if (records.length === 0) {
+      delete partitions[partitionId];
+    } else {
+      partitions[partitionId] = records;
+    }
+  }
+  return partitions;
+}
+
+/** Returns the next state. Unchanged collections, partitions and records keep their identity. */
+export function applyChanges(state, changes) {
+  const nextState = { ...state };
+  for (const [collection, collectionChanges] of Object.entries(groupBy(changes, 'collection'))) {
+    nextState[collection] = applyToCollection(state, collection, collectionChanges);
+  }
+  return nextState;
+}

@@ -1,0 +1,34 @@
+import { caseSchema } from '../cases/caseSchema.js';
+import { checklistItemSchema } from '../checklists/checklistItemSchema.js';
+import { documentSchema } from '../documents/documentSchema.js';
+import { milestoneSchema } from '../milestones/milestoneSchema.js';
+import { noteSchema } from '../notes/noteSchema.js';
+import { profileSchema } from '../profiles/profileSchema.js';
+import { reminderSchema } from '../reminders/reminderSchema.js';
+import { settingsSchema } from '../settings/settingsSchema.js';
+
+export const SCHEMA_BY_COLLECTION = {
+  cases: caseSchema,
+  profiles: profileSchema,
+  milestones: milestoneSchema,
+  checklistItems: checklistItemSchema,
+  documents: documentSchema,
+  reminders: reminderSchema,
+  notes: noteSchema,
+  settings: settingsSchema,
+};
+
+export const COLLECTION_NAMES = Object.keys(SCHEMA_BY_COLLECTION);
+
+/** The collections that the user sees as the content of a case. */
+export const CASE_CONTENT_COLLECTIONS = [
+  'milestones',
+  'checklistItems',
+  'documents',
+  'reminders',
+  'notes',
+];
+
+export function createEmptyState() {
+  return Object.fromEntries(COLLECTION_NAMES.map((collection) => [collection, {}]));
+}

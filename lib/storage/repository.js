@@ -1,0 +1,118 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import { toLocalDateTime } from '../dates/calendarDates.js';
+import { UserFacingError } from '../errors/UserFacingError.js';
+import { applyChanges } from './changeSet.js';
+import { createEmptyState } from './collections.js';
+import { applyJournal, writeJournal } from './journal.js';
+import { prepareChanges } from './prepareChanges.js';
+import { getLoadFailureStatus, readStoredState } from './readStoredState.js';
+import { planCommit } from './writePlan.js';
+
+function createOperationContext({ clock, crypto }) {
+  const instant = clock.getCurrentInstant();
+  return {
+    timestamp: instant.toISOString(),
+    currentDateTime: toLocalDateTime(instant),
+    createId: crypto.createId,
+  };
+}
+
+/** Creates the only reader and writer of stored records. */
+export function createRepository(services) {
+  const store = createStore(createEmptyState);
+  const statusStore = createStore(() => 'loading');
+  const commitListeners = new Set();
+  const enqueueTask = pLimit(1);
+  let keyCount = 0;
+  let pendingPlan = null;
+
+  async function applyPendingPlan() {
+    if (pendingPlan !== null) {
+      await applyJournal(services, pendingPlan);
+      pendingPlan = null;
+    }
+  }
+
+  // The journal already holds the changes, so after a failure the next commit or launch retries.
+  function applyPendingPlanOrDefer() {
+    return applyPendingPlan().catch(services.logger.logError);
+  }
+
+  async function loadRecords() {
+    try {
+      await services.files.prepareStorage();
+      const stored = await readStoredState(services);
+      ({ keyCount, pendingPlan } = stored);
+      store.setState(stored.state, true);
+    } catch (error) {
+      services.logger.logError(error);
+      statusStore.setState(getLoadFailureStatus(error));
+      return;
+    }
+    await applyPendingPlanOrDefer();
+    statusStore.setState('ready');
+  }
+
+  async function writeCommitPoint(changes, plan) {
+    try {
+      await applyPendingPlan();
+      const journalPath = await writeJournal(services, { changes, keyCount: plan.keyCount });
+      pendingPlan = { ...plan, journalPath };
+      keyCount = plan.keyCount;
+    } catch (cause) {
+      throw new UserFacingError(`Failed to write a change set of length=${changes.length}`, {
+        messageKey: 'errors.saveFailed',
+        cause,
+      });
+    }
+  }
+
+  async function commitOperation(operation, input) {
+    if (statusStore.getState() !== 'ready') {
+      throw new Error(`Cannot commit while status=${statusStore.getState()}`);
+    }
+    const previousState = store.getState();
+    const context = createOperationContext(services);
+    const requestedChanges = operation(previousState, input, context);
+    if (requestedChanges.length === 0) {
+      return;
+    }
+    const changes = prepareChanges(previousState, requestedChanges, context.timestamp);
+    const state = applyChanges(previousState, changes);
+    const plan = planCommit({ previousState, previousKeyCount: keyCount, state, changes });
+
+    await writeCommitPoint(changes, plan);
+    store.setState(state, true);
+    await applyPendingPlanOrDefer();
+    for (const listener of commitListeners) {
+      await listener({ previousState, state, changes }).catch(services.logger.logError);
+    }
+  }
+
+  return {
+    /** A zustand store of the records; see selectors.js. */
+    store,
+
+    /** A zustand store of `loading`, `ready`, `readFailed`, `newerFormat` or `damaged`. */
+    statusStore,
+
+    /** Call it once per process: after a failed read, a second read can make iOS drop the key. */
+    loadRecords: () => enqueueTask(loadRecords),
+
+    /**
+     * Calls `operation(state, input, context)` on the latest state and stores the change set that
+     * it returns. `context` is `{ timestamp, currentDateTime, createId }`. If the promise rejects,
+     * nothing was stored.
+     */
+    commit: (operation, input) => enqueueTask(commitOperation, operation, input),
+
+    /** The async `listener` runs inside the commit queue, so it must not await a commit. */
+    subscribeToCommits(listener) {
+      commitListeners.add(listener);
+      return () => commitListeners.delete(listener);
+    },
+
+    getPendingJournalPath: () => pendingPlan?.journalPath ?? null,
+  };
+}
