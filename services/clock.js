@@ -1,0 +1,3 @@
+export const clock = {
+  getCurrentInstant: () => new Date(),
+};
