@@ -1,0 +1,12 @@
+import { ExpoRoot } from 'expo-router';
+import { AppProviders } from './providers/AppProviders.js';
+
+const routeContext = require.context('./app', true, /\.js$/);
+
+export function App({ services }) {
+  return (
+    <AppProviders services={services}>
+      <ExpoRoot context={routeContext} />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,48 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Tabs } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TEXT_STYLES } from '../../lib/design/textStyles.js';
+import { useColors } from '../../providers/AppearanceProvider.js';
+
+const TAB_BAR_HEIGHT = 58;
+
+function createTabOptions(title, iconName) {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused, color, size }) => (
+      <Ionicons name={focused ? iconName : `${iconName}-outline`} color={color} size={size} />
+    ),
+  };
+}
+
+export default function TabsLayout() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.foreground.accent,
+        tabBarInactiveTintColor: colors.foreground.muted,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: TEXT_STYLES.badge,
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          backgroundColor: colors.background,
+          borderColor: colors.border,
+        },
+      }}
+    >
+      <Tabs.Screen name="index" options={createTabOptions(t('navigation.tabs.home'), 'home')} />
+      <Tabs.Screen name="cases" options={createTabOptions(t('navigation.tabs.cases'), 'folder')} />
+      <Tabs.Screen
+        name="profiles"
+        options={createTabOptions(t('navigation.tabs.profiles'), 'people')}
+      />
+    </Tabs>
+  );
+}

@@ -1,0 +1,45 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { HomeContent } from '../../components/home/HomeContent.js';
+import { Button } from '../../components/ui/Button.js';
+import { EmptyView } from '../../components/ui/EmptyView.js';
+import { RoundButton } from '../../components/ui/RoundButton.js';
+import { ScrollScreen } from '../../components/ui/ScrollScreen.js';
+import { TabHeader } from '../../components/ui/TabHeader.js';
+import { useAllRecords } from '../../hooks/useRecords.js';
+import { formatWeekdayDate } from '../../lib/dates/dateText.js';
+import { useToday } from '../../providers/ClockProvider.js';
+
+export default function HomeRoute() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const today = useToday();
+  const hasCases = useAllRecords('cases').length > 0;
+  const hasReminders = useAllRecords('reminders').length > 0;
+
+  return (
+    <ScrollScreen
+      header={
+        <TabHeader overline={formatWeekdayDate(today)} title={t('common.appName')}>
+          <RoundButton
+            icon="settings"
+            label={t('settings.title')}
+            onPress={() => router.push('/settings')}
+          />
+        </TabHeader>
+      }
+    >
+      {hasCases || hasReminders ? (
+        <HomeContent />
+      ) : (
+        <EmptyView
+          icon="folder-plus"
+          title={t('home.empty.title')}
+          message={t('home.empty.message')}
+        >
+          <Button icon="plus" title={t('cases.add')} onPress={() => router.push('/cases/new')} />
+        </EmptyView>
+      )}
+    </ScrollScreen>
+  );
+}

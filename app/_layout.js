@@ -1,0 +1,24 @@
+import { useTheme } from '@rneui/themed';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { LaunchGate } from '../components/launch/LaunchGate.js';
+import { OverlayHost } from '../components/ui/OverlayHost.js';
+
+export { RenderErrorScreen as ErrorBoundary } from '../components/launch/RenderErrorScreen.js';
+
+// Puts the tabs under a deep-linked screen, so that Back leads to Home.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout() {
+  const { theme } = useTheme();
+  const contentStyle = { backgroundColor: theme.colors.background };
+
+  return (
+    <OverlayHost>
+      <StatusBar style={theme.mode === 'dark' ? 'light' : 'dark'} />
+      <LaunchGate>
+        <Stack screenOptions={{ headerShown: false, contentStyle }} />
+      </LaunchGate>
+    </OverlayHost>
+  );
+}

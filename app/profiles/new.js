@@ -1,0 +1,5 @@
+import { ProfileForm } from '../../components/profiles/ProfileForm.js';
+
+export default function NewProfileRoute() {
+  return <ProfileForm />;
+}

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { AboutSettings } from '../../components/settings/AboutSettings.js';
+import { AppearanceSettings } from '../../components/settings/AppearanceSettings.js';
+import { ScrollScreen } from '../../components/ui/ScrollScreen.js';
+import { StackHeader } from '../../components/ui/StackHeader.js';
+
+export default function SettingsRoute() {
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen header={<StackHeader title={t('settings.title')} />}>
+      <AppearanceSettings />
+      <AboutSettings />
+    </ScrollScreen>
+  );
+}

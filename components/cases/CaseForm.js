@@ -1,0 +1,94 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useCommit } from '../../hooks/useCommit.js';
+import { useRecordId } from '../../hooks/useRecordId.js';
+import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { saveCase } from '../../lib/cases/caseOperations.js';
+import { CASE_STATUSES, caseFormSchema } from '../../lib/cases/caseSchema.js';
+import { getRecordRoute } from '../../lib/navigation/recordRoutes.js';
+import { ChoiceField } from '../forms/ChoiceField.js';
+import { DateField } from '../forms/DateTimeFields.js';
+import { FormScreen } from '../forms/FormScreen.js';
+import { TextField } from '../forms/TextField.js';
+import { ProfileField } from '../profiles/ProfileField.js';
+import { Card } from '../ui/Card.js';
+import { FormTypeField } from './FormTypeField.js';
+import { ReceiptNumberField } from './ReceiptNumberField.js';
+
+const NEW_CASE_VALUES = {
+  title: '',
+  formType: '',
+  receiptNumber: '',
+  referenceNumber: '',
+  priorityDate: null,
+  filedDate: null,
+  status: 'draft',
+  notes: '',
+};
+
+/** Edits `caseRecord`, or without one creates a case for the optional `profileId`. */
+export function CaseForm({ caseRecord, profileId = null }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const commit = useCommit();
+  const id = useRecordId(caseRecord);
+  const form = useSchemaForm(caseFormSchema, caseRecord ?? { ...NEW_CASE_VALUES, profileId });
+  const { control } = form;
+  const statusOptions = CASE_STATUSES.map((value) => ({
+    value,
+    label: t(`cases.statuses.${value}`),
+  }));
+  const openNewCase = () => router.replace(getRecordRoute('cases', { id }));
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(caseRecord ? 'cases.edit' : 'cases.new')}
+      onSave={(values) => commit(saveCase, { id, values })}
+      onSaved={caseRecord ? undefined : openNewCase}
+    >
+      <Card title={t('cases.groups.case')}>
+        <TextField
+          control={control}
+          name="title"
+          label={t('cases.fields.title')}
+          placeholder={t('cases.fields.titlePlaceholder')}
+        />
+        <FormTypeField control={control} />
+        <ProfileField control={control} label={t('cases.fields.profile')} />
+      </Card>
+      <Card title={t('cases.groups.numbers')}>
+        <ReceiptNumberField control={control} />
+        <TextField
+          control={control}
+          name="referenceNumber"
+          label={t('cases.fields.referenceNumber')}
+          hint={t('cases.fields.referenceNumberHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </Card>
+      <Card title={t('cases.groups.progress')}>
+        <ChoiceField
+          control={control}
+          name="status"
+          label={t('cases.fields.status')}
+          options={statusOptions}
+        />
+        <DateField
+          control={control}
+          name="filedDate"
+          label={t('cases.fields.filedDate')}
+          isOptional
+        />
+        <DateField
+          control={control}
+          name="priorityDate"
+          label={t('cases.fields.priorityDate')}
+          isOptional
+        />
+        <TextField control={control} name="notes" label={t('cases.fields.notes')} multiline />
+      </Card>
+    </FormScreen>
+  );
+}

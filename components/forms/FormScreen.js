@@ -1,0 +1,58 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from 'expo-router';
+import { useRef, useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useGoBack } from '../../hooks/useGoBack.js';
+import { ConfirmDialog } from '../ui/ConfirmDialog.js';
+import { ScrollScreen } from '../ui/ScrollScreen.js';
+import { StackHeader } from '../ui/StackHeader.js';
+import { SubmitButton } from './SubmitButton.js';
+
+/**
+ * A screen that edits `form`. `onSave(values)` resolves to whether the values were stored; the
+ * screen then calls `onSaved`, which defaults to going back. Leaving with unsaved edits asks first.
+ */
+export function FormScreen({ form, title, subtitle, submitTitle, onSave, onSaved, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const { isDirty } = useFormState({ control: form.control });
+  const isSavedRef = useRef(false);
+  const [blockedAction, setBlockedAction] = useState(null);
+
+  usePreventRemove(isDirty, ({ data }) => {
+    if (isSavedRef.current) {
+      navigation.dispatch(data.action);
+    } else {
+      setBlockedAction(data.action);
+    }
+  });
+
+  async function saveAndLeave(values) {
+    if (!isSavedRef.current && (await onSave(values))) {
+      isSavedRef.current = true;
+      const leaveScreen = onSaved ?? goBack;
+      leaveScreen(values);
+    }
+  }
+
+  return (
+    <ScrollScreen
+      header={<StackHeader title={title} subtitle={subtitle} />}
+      footer={<SubmitButton form={form} title={submitTitle} onSubmit={saveAndLeave} />}
+    >
+      {children}
+      {blockedAction && (
+        <ConfirmDialog
+          title={t('forms.discard.title')}
+          message={t('forms.discard.message')}
+          confirmTitle={t('forms.discard.confirm')}
+          cancelTitle={t('forms.discard.cancel')}
+          onConfirm={() => navigation.dispatch(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

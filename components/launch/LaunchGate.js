@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useSettings } from '../../hooks/useRecords.js';
+import { useColors } from '../../providers/AppearanceProvider.js';
+import { useLoadStatus } from '../../providers/RecordsProvider.js';
+import { layoutStyles } from '../ui/Layout.js';
+import { Screen } from '../ui/Screen.js';
+import { FirstLaunchScreen } from './FirstLaunchScreen.js';
+import { LoadFailureScreen } from './LoadFailureScreen.js';
+
+/** Renders `children`, and so any route, only once records are loaded and the disclaimer accepted. */
+export function LaunchGate({ children }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const loadStatus = useLoadStatus();
+  const { disclaimerAccepted } = useSettings();
+
+  if (loadStatus === 'loading') {
+    return (
+      <Screen>
+        <ActivityIndicator
+          aria-label={t('launch.loading')}
+          color={colors.foreground.accent}
+          style={layoutStyles.fill}
+        />
+      </Screen>
+    );
+  }
+  if (loadStatus !== 'ready') {
+    return <LoadFailureScreen loadStatus={loadStatus} />;
+  }
+  return disclaimerAccepted ? children : <FirstLaunchScreen />;
+}

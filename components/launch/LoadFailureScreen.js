@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyView } from '../ui/EmptyView.js';
+import { ScrollScreen } from '../ui/ScrollScreen.js';
+
+export function LoadFailureScreen({ loadStatus }) {
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen>
+      <EmptyView
+        icon="alert-triangle"
+        tone="warning"
+        title={t(`storage.loadFailure.${loadStatus}.title`)}
+        message={t(`storage.loadFailure.${loadStatus}.message`)}
+      />
+    </ScrollScreen>
+  );
+}

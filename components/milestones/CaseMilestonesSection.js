@@ -1,0 +1,33 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useRecords } from '../../hooks/useRecords.js';
+import { sortMilestones } from '../../lib/milestones/milestoneLists.js';
+import { CaseSection, PREVIEW_ROW_COUNT } from '../cases/CaseSection.js';
+import { RoundButton } from '../ui/RoundButton.js';
+import { MilestoneTimeline } from './MilestoneTimeline.js';
+
+export function CaseMilestonesSection({ caseId }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const milestones = sortMilestones(useRecords('milestones', caseId));
+  const listRoute = `/cases/${caseId}/milestones`;
+
+  return (
+    <CaseSection
+      title={t('milestones.title')}
+      count={milestones.length}
+      emptyIcon="calendar"
+      emptyMessage={t('milestones.empty.message')}
+      listRoute={listRoute}
+      addButton={
+        <RoundButton
+          icon="plus"
+          label={t('milestones.add')}
+          onPress={() => router.push(`${listRoute}/new`)}
+        />
+      }
+    >
+      <MilestoneTimeline milestones={milestones.slice(0, PREVIEW_ROW_COUNT)} />
+    </CaseSection>
+  );
+}

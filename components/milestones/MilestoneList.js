@@ -1,0 +1,42 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { usePageStyle } from '../../hooks/usePageStyle.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { sortMilestones } from '../../lib/milestones/milestoneLists.js';
+import { Button } from '../ui/Button.js';
+import { EmptyView } from '../ui/EmptyView.js';
+import { Screen } from '../ui/Screen.js';
+import { ScreenFooter } from '../ui/ScreenFooter.js';
+import { StackHeader } from '../ui/StackHeader.js';
+import { MilestoneTimeline } from './MilestoneTimeline.js';
+
+export function MilestoneList({ caseRecord }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const pageStyle = usePageStyle();
+  const milestones = sortMilestones(useRecords('milestones', caseRecord.id));
+  const emptyView = (
+    <EmptyView
+      icon="calendar"
+      title={t('milestones.empty.title')}
+      message={t('milestones.empty.message')}
+    />
+  );
+
+  return (
+    <Screen>
+      <StackHeader title={t('milestones.title')} subtitle={caseRecord.title} />
+      <MilestoneTimeline
+        milestones={milestones}
+        listProps={{ contentContainerStyle: pageStyle, ListEmptyComponent: emptyView }}
+      />
+      <ScreenFooter>
+        <Button
+          icon="plus"
+          title={t('milestones.add')}
+          onPress={() => router.push(`/cases/${caseRecord.id}/milestones/new`)}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatCalendarDate } from '../../lib/dates/dateText.js';
+import { maskANumber } from '../../lib/identifiers/masking.js';
+import { MaskedDetailRow } from '../identifiers/MaskedDetailRow.js';
+import { Avatar } from '../ui/Avatar.js';
+import { Card } from '../ui/Card.js';
+import { DetailRow } from '../ui/DetailRow.js';
+import { layoutStyles, Row } from '../ui/Layout.js';
+import { Text } from '../ui/Text.js';
+
+export function ProfileSummary({ profile }) {
+  const { t } = useTranslation();
+  const { name, relation, dob, countryOfBirth, aNumber, notes } = profile;
+
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={name} />
+        <View style={layoutStyles.fill}>
+          <Text variant="strong">{name}</Text>
+          <Text variant="secondary" tone="muted">
+            {t(`profiles.relations.${relation}`)}
+          </Text>
+        </View>
+      </Row>
+      {dob && <DetailRow label={t('profiles.fields.dob')} value={formatCalendarDate(dob)} />}
+      {countryOfBirth && (
+        <DetailRow label={t('profiles.fields.countryOfBirth')} value={countryOfBirth} />
+      )}
+      {aNumber && (
+        <MaskedDetailRow
+          label={t('profiles.fields.aNumber')}
+          value={aNumber}
+          maskedValue={maskANumber(aNumber)}
+        />
+      )}
+      {notes !== '' && <DetailRow label={t('profiles.fields.notes')} value={notes} />}
+    </Card>
+  );
+}

@@ -1,0 +1,14 @@
+import { Text as NativeText } from 'react-native';
+import { TEXT_STYLES } from '../../lib/design/textStyles.js';
+import { useColors } from '../../providers/AppearanceProvider.js';
+
+/** `variant` is a key of `TEXT_STYLES`; `tone` is a key of the color scheme's `foreground`. */
+export function Text({ variant = 'body', tone = 'default', style, ...textProps }) {
+  const colors = useColors();
+  return (
+    <NativeText
+      style={[TEXT_STYLES[variant], { color: colors.foreground[tone] }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { useRepository } from '../providers/RecordsProvider.js';
+import { useErrorReporter } from './useErrorReporter.js';
+
+/**
+ * Returns `commit(operation, input)`, which resolves to whether the change was stored. A failure is
+ * shown to the user.
+ */
+export function useCommit() {
+  const repository = useRepository();
+  const reportError = useErrorReporter();
+
+  return async (operation, input) => {
+    try {
+      await repository.commit(operation, input);
+      return true;
+    } catch (error) {
+      reportError(error);
+      return false;
+    }
+  };
+}
