@@ -1,0 +1,9 @@
+export function createFakeLogger() {
+  const errors = [];
+  return {
+    errors,
+    logError(error) {
+      errors.push(error);
+    },
+  };
+}

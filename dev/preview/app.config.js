@@ -1,0 +1,3 @@
+const deviceConfig = require('../device/app.config.js');
+
+module.exports = { ...deviceConfig, platforms: ['web'], web: { output: 'single' } };

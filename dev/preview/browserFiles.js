@@ -1,0 +1,67 @@
+import { createStore, del, entries, set } from 'idb-keyval';
+
+const FREE_BYTES = 8 * 1024 ** 3;
+
+async function fetchBlob(uri) {
+  const response = await fetch(uri);
+  return response.blob();
+}
+
+/** Stores files in IndexedDB and names them with blob URLs. `?disk=full` leaves no free space. */
+export function createBrowserFiles(query) {
+  const isDiskFull = query.get('disk') === 'full';
+  const blobStore = createStore('casefold', 'files');
+  const uriByPath = new Map();
+  const fileNameByUri = new Map();
+
+  const getUri = (path) => uriByPath.get(path) ?? `missing:${path}`;
+
+  async function storeBlob(path, blob) {
+    if (isDiskFull || uriByPath.has(path)) {
+      throw new Error(`Cannot create path=${path}: isDiskFull=${isDiskFull}`);
+    }
+    await set(path, blob, blobStore);
+    uriByPath.set(path, URL.createObjectURL(blob));
+  }
+
+  return {
+    getUri,
+    getTemporaryFileName: (uri) => fileNameByUri.get(uri),
+    listPaths: async () => [...uriByPath.keys()],
+    readText: async (path) => (await fetchBlob(getUri(path))).text(),
+    writeFile: (path, content) => storeBlob(path, new Blob([content])),
+    getSize: async (uri) => (uri.startsWith('blob:') ? (await fetchBlob(uri)).size : null),
+    readBytes: async (uri) => new Uint8Array(await (await fetchBlob(uri)).arrayBuffer()),
+    deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
+    getFreeBytes: async () => (isDiskFull ? 0 : FREE_BYTES),
+
+    async prepareStorage() {
+      for (const [path, blob] of await entries(blobStore)) {
+        uriByPath.set(path, URL.createObjectURL(blob));
+      }
+    },
+
+    async moveToStorage(uri, path) {
+      const source = await fetchBlob(uri);
+      // A picked file is only a handle to the original, so its bytes are copied.
+      await storeBlob(path, new Blob([await source.arrayBuffer()], { type: source.type }));
+      URL.revokeObjectURL(uri);
+    },
+
+    async deleteFile(path) {
+      await del(path, blobStore);
+      uriByPath.delete(path);
+    },
+
+    async readByteRange(uri, offset, length) {
+      const blob = await fetchBlob(uri);
+      return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+    },
+
+    async writeTemporaryFile(fileName, bytes) {
+      const uri = URL.createObjectURL(new Blob([bytes]));
+      fileNameByUri.set(uri, fileName);
+      return uri;
+    },
+  };
+}

@@ -1,0 +1,11 @@
+/** Downloads the file instead of opening a share sheet. */
+export function createBrowserSharing(files) {
+  return {
+    async shareFile(uri) {
+      const anchor = document.createElement('a');
+      anchor.href = uri;
+      anchor.download = files.getTemporaryFileName(uri);
+      anchor.click();
+    },
+  };
+}
