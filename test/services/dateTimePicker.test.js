@@ -1,0 +1,50 @@
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { render } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { dateTimePicker } from '../../services/dateTimePicker.js';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+function renderPicker(props) {
+  const onChange = jest.fn();
+  const { Picker } = dateTimePicker;
+  render(
+    <Picker mode="date" value="2027-01-07" onChange={onChange} onCancel={jest.fn()} {...props} />,
+  );
+  const nativeMock = Platform.OS === 'android' ? DateTimePickerAndroid.open : NativePicker;
+  return { onChange, nativeProps: nativeMock.mock.lastCall[0] };
+}
+
+test('a maximum date comes with a minimum before 1970', () => {
+  const { nativeProps } = renderPicker({ maxDate: '2027-01-07' });
+
+  expect(nativeProps.minimumDate.getFullYear()).toBe(1900);
+});
+
+test('a selected date is read from its local fields', () => {
+  const { onChange, nativeProps } = renderPicker();
+
+  nativeProps.onChange({ type: 'set' }, new Date(1952, 2, 4, 23, 30));
+
+  expect(onChange).toHaveBeenCalledWith('1952-03-04');
+});
+
+test('a selected time is returned as HH:mm', () => {
+  const { onChange, nativeProps } = renderPicker({ mode: 'time', value: '09:00' });
+
+  nativeProps.onChange({ type: 'set' }, new Date(2027, 0, 7, 14, 5));
+
+  expect(onChange).toHaveBeenCalledWith('14:05');
+});
+
+test('a dismissal changes nothing', () => {
+  const { onChange, nativeProps } = renderPicker();
+
+  nativeProps.onChange({ type: 'dismissed' }, nativeProps.value);
+
+  expect(onChange).not.toHaveBeenCalled();
+});
