@@ -4,6 +4,7 @@ import { AppearanceProvider } from './AppearanceProvider.js';
 import { ClockProvider } from './ClockProvider.js';
 import { NotificationsProvider } from './NotificationsProvider.js';
 import { OverlayProvider } from './OverlayProvider.js';
+import { PremiumProvider } from './PremiumProvider.js';
 import { RecordsProvider } from './RecordsProvider.js';
 import { ServicesContext } from './ServicesContext.js';
 import { TranslationsProvider } from './TranslationsProvider.js';
@@ -13,17 +14,19 @@ export function AppProviders({ services, children }) {
     <ServicesContext value={services}>
       <TranslationsProvider>
         <RecordsProvider>
-          <ClockProvider>
-            <NotificationsProvider>
-              <AppearanceProvider>
-                <GestureHandlerRootView>
-                  <KeyboardProvider>
-                    <OverlayProvider>{children}</OverlayProvider>
-                  </KeyboardProvider>
-                </GestureHandlerRootView>
-              </AppearanceProvider>
-            </NotificationsProvider>
-          </ClockProvider>
+          <PremiumProvider>
+            <ClockProvider>
+              <NotificationsProvider>
+                <AppearanceProvider>
+                  <GestureHandlerRootView>
+                    <KeyboardProvider>
+                      <OverlayProvider>{children}</OverlayProvider>
+                    </KeyboardProvider>
+                  </GestureHandlerRootView>
+                </AppearanceProvider>
+              </NotificationsProvider>
+            </ClockProvider>
+          </PremiumProvider>
         </RecordsProvider>
       </TranslationsProvider>
     </ServicesContext>

@@ -1,6 +1,6 @@
 import { createInstance } from 'i18next';
 import { I18nextProvider } from 'react-i18next';
-import english from '../locales/en.json';
+import english from '../locales/en.js';
 
 const i18n = createInstance();
 

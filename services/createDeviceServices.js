@@ -1,9 +1,11 @@
 import { appState } from './appState.js';
+import { unavailableBilling } from './billing.js';
 import { clipboard } from './clipboard.js';
 import { clock } from './clock.js';
 import { crypto } from './crypto.js';
 import { dateTimePicker } from './dateTimePicker.js';
 import { files } from './files.js';
+import { haptics } from './haptics.js';
 import { images } from './images.js';
 import { keyValueStorage } from './keyValueStorage.js';
 import { links } from './links.js';
@@ -11,16 +13,20 @@ import { logger } from './logger.js';
 import { notifications } from './notifications.js';
 import { PdfView } from './PdfView.js';
 import { pickers } from './pickers.js';
+import { secureStorage } from './secureStorage.js';
 import { sharing } from './sharing.js';
+import { speech } from './speech.js';
 
 export function createDeviceServices() {
   return {
     appState,
+    billing: unavailableBilling,
     clipboard,
     clock,
     crypto,
     dateTimePicker,
     files,
+    haptics,
     images,
     keyValueStorage,
     links,
@@ -28,6 +34,8 @@ export function createDeviceServices() {
     notifications,
     PdfView,
     pickers,
+    secureStorage,
     sharing,
+    speech,
   };
 }

@@ -40,9 +40,14 @@ export default function TabsLayout() {
       <Tabs.Screen name="index" options={createTabOptions(t('navigation.tabs.home'), 'home')} />
       <Tabs.Screen name="cases" options={createTabOptions(t('navigation.tabs.cases'), 'folder')} />
       <Tabs.Screen
+        name="calendar"
+        options={createTabOptions(t('navigation.tabs.calendar'), 'calendar')}
+      />
+      <Tabs.Screen
         name="profiles"
         options={createTabOptions(t('navigation.tabs.profiles'), 'people')}
       />
+      <Tabs.Screen name="prep" options={createTabOptions(t('navigation.tabs.prep'), 'school')} />
     </Tabs>
   );
 }

@@ -1,22 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { useDocumentImport } from '../../hooks/documents/useDocumentImport.js';
-import { ActionSheet } from '../ui/ActionSheet.js';
 import { RoundButton } from '../ui/RoundButton.js';
+import { AddDocumentSheet } from './AddDocumentSheet.js';
 
-export function AddDocumentButton({ caseId = null, profileId = null, variant }) {
+export function AddDocumentButton({ caseId, profileId, variant }) {
   const { t } = useTranslation();
-  const { isImporting, importPhotos, importFile } = useDocumentImport({ caseId, profileId });
   const [isOpen, setIsOpen] = useState(false);
-  const actions = [
-    { icon: 'image', title: t('documents.sources.photos'), onPress: importPhotos },
-    { icon: 'file', title: t('documents.sources.file'), onPress: importFile },
-  ];
-
-  if (isImporting) {
-    return <ActivityIndicator size="large" aria-label={t('documents.importing')} />;
-  }
   return (
     <>
       <RoundButton
@@ -26,11 +15,7 @@ export function AddDocumentButton({ caseId = null, profileId = null, variant }) 
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <ActionSheet
-          title={t('documents.add')}
-          actions={actions}
-          onClose={() => setIsOpen(false)}
-        />
+        <AddDocumentSheet caseId={caseId} profileId={profileId} onClose={() => setIsOpen(false)} />
       )}
     </>
   );

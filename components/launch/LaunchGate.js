@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useSettings } from '../../hooks/useRecords.js';
 import { useColors } from '../../providers/AppearanceProvider.js';
+import { usePremium } from '../../providers/PremiumProvider.js';
 import { useLoadStatus } from '../../providers/RecordsProvider.js';
 import { layoutStyles } from '../ui/Layout.js';
 import { Screen } from '../ui/Screen.js';
@@ -13,9 +14,10 @@ export function LaunchGate({ children }) {
   const { t } = useTranslation();
   const colors = useColors();
   const loadStatus = useLoadStatus();
+  const premium = usePremium();
   const { disclaimerAccepted } = useSettings();
 
-  if (loadStatus === 'loading') {
+  if (loadStatus === 'loading' || premium.isLoading) {
     return (
       <Screen>
         <ActivityIndicator

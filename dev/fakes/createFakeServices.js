@@ -1,15 +1,19 @@
 import { createFakeAppState } from './appState.js';
+import { createFakeBilling } from './billing.js';
 import { createFakeClipboard } from './clipboard.js';
 import { createFakeClock } from './clock.js';
 import { createFakeCrypto } from './crypto.js';
 import { createFakeFiles } from './files.js';
+import { createFakeHaptics } from './haptics.js';
 import { createFakeImages } from './images.js';
 import { createFakeKeyValueStorage } from './keyValueStorage.js';
 import { createFakeLinks } from './links.js';
 import { createFakeLogger } from './logger.js';
 import { createFakeNotifications } from './notifications.js';
 import { createFakePickers } from './pickers.js';
+import { createFakeSecureStorage } from './secureStorage.js';
 import { createFakeSharing } from './sharing.js';
+import { createFakeSpeech } from './speech.js';
 
 /** Returns in-memory versions of every service except the native views (see nativeViews.js). */
 export function createFakeServices() {
@@ -17,16 +21,20 @@ export function createFakeServices() {
   const files = createFakeFiles();
   return {
     appState: createFakeAppState(),
+    billing: createFakeBilling(),
     clipboard: createFakeClipboard(),
     clock,
     crypto: createFakeCrypto(),
     files,
+    haptics: createFakeHaptics(),
     images: createFakeImages(files),
     keyValueStorage: createFakeKeyValueStorage(),
     links: createFakeLinks(),
     logger: createFakeLogger(),
     notifications: createFakeNotifications(),
     pickers: createFakePickers(files),
+    secureStorage: createFakeSecureStorage(),
     sharing: createFakeSharing(files),
+    speech: createFakeSpeech(),
   };
 }

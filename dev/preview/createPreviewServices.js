@@ -2,8 +2,11 @@ import { appState } from '../../services/appState.js';
 import { clipboard } from '../../services/clipboard.js';
 import { clock } from '../../services/clock.js';
 import { crypto } from '../../services/crypto.js';
+import { haptics } from '../../services/haptics.js';
 import { images } from '../../services/images.js';
 import { logger } from '../../services/logger.js';
+import { speech } from '../../services/speech.js';
+import { createFakeBilling } from '../fakes/billing.js';
 import { browserDateTimePicker } from './browserDateTimePicker.js';
 import { createBrowserFiles } from './browserFiles.js';
 import { createBrowserKeyValueStorage } from './browserKeyValueStorage.js';
@@ -11,6 +14,7 @@ import { browserLinks } from './browserLinks.js';
 import { createBrowserNotifications } from './browserNotifications.js';
 import { BrowserPdfView } from './BrowserPdfView.js';
 import { createBrowserPickers } from './browserPickers.js';
+import { browserSecureStorage } from './browserSecureStorage.js';
 import { createBrowserSharing } from './browserSharing.js';
 
 /** `query` holds the URL parameters that select the outcomes of the stand-ins. */
@@ -18,11 +22,16 @@ export function createPreviewServices(query) {
   const files = createBrowserFiles(query);
   return {
     appState,
+    billing: createFakeBilling({
+      buyStatus: query.get('purchase') ?? 'purchased',
+      isOwned: query.get('restore') === 'owned',
+    }),
     clipboard,
     clock,
     crypto,
     dateTimePicker: browserDateTimePicker,
     files,
+    haptics,
     images,
     keyValueStorage: createBrowserKeyValueStorage(query),
     links: browserLinks,
@@ -30,6 +39,8 @@ export function createPreviewServices(query) {
     notifications: createBrowserNotifications(query),
     PdfView: BrowserPdfView,
     pickers: createBrowserPickers(query),
+    secureStorage: browserSecureStorage,
     sharing: createBrowserSharing(files),
+    speech,
   };
 }

@@ -24,6 +24,8 @@ export const CASE_STATUSES = [
   'closed',
 ];
 
+export const FINISHED_CASE_STATUSES = ['approved', 'denied', 'closed'];
+
 const formTypeSchema = v.pipe(
   createTextSchema(MAX_TITLE_LENGTH),
   v.transform((text) => findForm(text)?.number ?? text),

@@ -23,3 +23,13 @@ export function maskReferenceNumber(referenceNumber) {
 export function maskBirthDate(birthDate) {
   return birthDate.slice(0, 4);
 }
+
+/** Masks the identifiers in `text`, and each date of `birthDates`. */
+export function maskText(text, { birthDates = [] } = {}) {
+  return text
+    .replace(/\b[A-Z]{3}\d{10}\b/gi, maskReceiptNumber)
+    .replace(/\bA\d{8,9}\b/gi, maskANumber)
+    .replace(/\d{4}-\d{2}-\d{2}/g, (date) =>
+      birthDates.includes(date) ? maskBirthDate(date) : date,
+    );
+}

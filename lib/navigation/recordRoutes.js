@@ -10,7 +10,7 @@ export function getRecordRoute(collection, { id, caseId }) {
     case 'notes':
       return `/cases/${caseId}/${collection}/${id}`;
     case 'checklistItems':
-      return `/cases/${caseId}/checklist`;
+      return `/cases/${caseId}/checklist/${id}`;
     default:
       throw new Error(`No route for collection=${collection}`);
   }

@@ -1,7 +1,10 @@
+import * as v from 'valibot';
 import { caseSchema } from '../cases/caseSchema.js';
 import { checklistItemSchema } from '../checklists/checklistItemSchema.js';
 import { documentSchema } from '../documents/documentSchema.js';
+import { scanDraftSchema } from '../documents/scanDraftSchema.js';
 import { milestoneSchema } from '../milestones/milestoneSchema.js';
+import { noteDraftSchema } from '../notes/noteDraftSchema.js';
 import { noteSchema } from '../notes/noteSchema.js';
 import { profileSchema } from '../profiles/profileSchema.js';
 import { reminderSchema } from '../reminders/reminderSchema.js';
@@ -15,6 +18,7 @@ export const SCHEMA_BY_COLLECTION = {
   documents: documentSchema,
   reminders: reminderSchema,
   notes: noteSchema,
+  drafts: v.variant('draftType', [scanDraftSchema, noteDraftSchema]),
   settings: settingsSchema,
 };
 

@@ -1,6 +1,7 @@
 import { act, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { createFakeServices } from '../../dev/fakes/createFakeServices.js';
 import { fakeDateTimePicker, FakePdfView } from '../../dev/fakes/nativeViews.js';
+import { writeEntitlement } from '../../lib/premium/entitlement.js';
 import { AppProviders } from '../../providers/AppProviders.js';
 import { seedRepository } from './repository.js';
 
@@ -18,8 +19,16 @@ export async function launchApp(services, url = '/') {
 }
 
 /** Stores `records` (arrays by collection) past first launch, opens `url`, and returns the fakes. */
-export async function renderApp({ url, records = {}, services = createFakeServices() } = {}) {
+export async function renderApp({
+  url,
+  records = {},
+  isPremium = false,
+  services = createFakeServices(),
+} = {}) {
   await seedRepository({ settings: [ACCEPTED_SETTINGS], ...records }, services);
+  if (isPremium) {
+    await writeEntitlement(services, 'test-purchase');
+  }
   await launchApp(services, url);
   return services;
 }

@@ -1,0 +1,28 @@
+import { putRecord } from './changeSet.js';
+import { listRecords, selectRecord } from './selectors.js';
+
+/** Returns `{ collection, record }` for each record of `state` that `changes` removes. */
+export function listRemovedRecords(state, changes) {
+  return changes
+    .filter((change) => change.record === null)
+    .map(({ collection, id, partitionId }) => ({
+      collection,
+      record: selectRecord(state, collection, { id, caseId: partitionId }),
+    }))
+    .filter(({ record }) => record !== undefined);
+}
+
+function clearMissingDocumentLink(state, record) {
+  const isLinkValid =
+    !record.documentId || listRecords(state.documents).some(({ id }) => id === record.documentId);
+  return isLinkValid ? record : { ...record, documentId: null };
+}
+
+/** Reinserts the result of `listRemovedRecords`, except the records whose case is gone. */
+export function reinsertRecords(state, removedRecords) {
+  return removedRecords
+    .filter(({ record }) => !record.caseId || selectRecord(state, 'cases', { id: record.caseId }))
+    .map(({ collection, record }) =>
+      putRecord(collection, clearMissingDocumentLink(state, record)),
+    );
+}
