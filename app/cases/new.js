@@ -1,9 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { CaseForm } from '../../components/cases/CaseForm.js';
+import { PurchaseScreen } from '../../components/premium/PurchaseScreen.js';
+import { useCanAddCase } from '../../hooks/premium/useCanAddCase.js';
 import { useRecord } from '../../hooks/useRecords.js';
+import { FREE_CASE_LIMIT } from '../../lib/premium/tierLimits.js';
 
 export default function NewCaseRoute() {
+  const { t } = useTranslation();
   const { profileId } = useLocalSearchParams();
   const profile = useRecord('profiles', { id: profileId });
+  const canAddCase = useCanAddCase();
+
+  if (!canAddCase) {
+    return <PurchaseScreen reason={t('premium.caseLimit', { limit: FREE_CASE_LIMIT })} />;
+  }
   return <CaseForm profileId={profile?.id} />;
 }

@@ -1,7 +1,6 @@
-import { useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useErrorReporter } from '../../hooks/useErrorReporter.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { Button } from '../ui/Button.js';
 import { layoutStyles } from '../ui/Layout.js';
 import { Text } from '../ui/Text.js';
@@ -9,19 +8,9 @@ import { Text } from '../ui/Text.js';
 /** Validates `form` and calls `onSubmit` with the schema's output. It ignores a second tap. */
 export function SubmitButton({ form, title, onSubmit }) {
   const { t } = useTranslation();
-  const reportError = useErrorReporter();
-  const { errors, isSubmitting, submitCount } = useFormState({ control: form.control });
-  const isSubmittingRef = useRef(false);
+  const { errors, submitCount } = useFormState({ control: form.control });
+  const [submitForm, isSubmitting] = useAsyncAction(form.handleSubmit(onSubmit));
   const hasErrors = Object.keys(errors).length > 0;
-
-  // A second tap can arrive before the render that disables the button.
-  async function submitOnce() {
-    if (!isSubmittingRef.current) {
-      isSubmittingRef.current = true;
-      await form.handleSubmit(onSubmit)().catch(reportError);
-      isSubmittingRef.current = false;
-    }
-  }
 
   return (
     <>
@@ -34,7 +23,7 @@ export function SubmitButton({ form, title, onSubmit }) {
         title={title ?? t('common.save')}
         isDisabled={hasErrors}
         isBusy={isSubmitting}
-        onPress={submitOnce}
+        onPress={submitForm}
       />
     </>
   );

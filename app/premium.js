@@ -1,0 +1,5 @@
+import { PurchaseScreen } from '../components/premium/PurchaseScreen.js';
+
+export default function PurchaseRoute() {
+  return <PurchaseScreen />;
+}
