@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useState } from 'react';
+import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { launchRepository } from '../lib/storage/launchRepository.js';
 import { createRepository } from '../lib/storage/repository.js';
@@ -6,14 +6,21 @@ import { useServices } from './ServicesContext.js';
 
 const RepositoryContext = createContext(null);
 
-export function RecordsProvider({ children }) {
-  const services = useServices();
-  const [repository] = useState(() => createRepository(services));
+// Android can unmount and remount the app within one process, while a picker's callback still holds
+// the repository. A second repository on the same storage would write a conflicting `keyCount`.
+const repositoryByServices = new WeakMap();
 
-  useEffect(() => {
+function getLaunchedRepository(services) {
+  if (!repositoryByServices.has(services)) {
+    const repository = createRepository(services);
+    repositoryByServices.set(services, repository);
     launchRepository(repository, services);
-  }, [repository, services]);
+  }
+  return repositoryByServices.get(services);
+}
 
+export function RecordsProvider({ children }) {
+  const repository = getLaunchedRepository(useServices());
   return <RepositoryContext value={repository}>{children}</RepositoryContext>;
 }
 

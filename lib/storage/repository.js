@@ -68,6 +68,17 @@ export function createRepository(services) {
     }
   }
 
+  // The change is stored by now, so a listener's failure must not reject the commit.
+  async function notifyCommitListeners(commit) {
+    for (const listener of commitListeners) {
+      try {
+        await listener(commit);
+      } catch (error) {
+        services.logger.logError(error);
+      }
+    }
+  }
+
   async function commitOperation(operation, input) {
     if (statusStore.getState() !== 'ready') {
       throw new Error(`Cannot commit while status=${statusStore.getState()}`);
@@ -85,9 +96,7 @@ export function createRepository(services) {
     await writeCommitPoint(changes, plan);
     store.setState(state, true);
     await applyPendingPlanOrDefer();
-    for (const listener of commitListeners) {
-      await listener({ previousState, state, changes }).catch(services.logger.logError);
-    }
+    await notifyCommitListeners({ previousState, state, changes });
   }
 
   return {
