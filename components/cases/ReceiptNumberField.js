@@ -1,10 +1,6 @@
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  isIncompleteReceiptNumber,
-  parseReceiptNumber,
-} from '../../lib/identifiers/receiptNumber.js';
+import { parseReceiptNumber } from '../../lib/identifiers/receiptNumber.js';
 import { FieldLayout } from '../forms/FieldLayout.js';
 import { TextInput } from '../ui/TextInput.js';
 
@@ -19,11 +15,9 @@ export function ReceiptNumberField({ control }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'receiptNumber' });
   const { ref, value, onChange } = field;
-  const [isFocused, setIsFocused] = useState(false);
   const text = value ?? '';
   const receiptNumber = parseReceiptNumber(text);
   const hint = HINT_BY_STATUS[receiptNumber.status];
-  const error = isFocused && isIncompleteReceiptNumber(text) ? undefined : fieldState.error;
 
   // Replacing the text moves the cursor to the end, so any other edit is normalized on blur.
   function handleChangeText(nextText) {
@@ -32,15 +26,10 @@ export function ReceiptNumberField({ control }) {
     onChange(isCursorAtEnd ? normalizedText : nextText);
   }
 
-  function handleBlur() {
-    setIsFocused(false);
-    onChange(receiptNumber.value ?? value);
-  }
-
   return (
     <FieldLayout
       label={t('cases.fields.receiptNumber')}
-      error={error}
+      error={fieldState.error}
       hint={t(hint.messageKey)}
       hintTone={hint.tone}
     >
@@ -48,13 +37,12 @@ export function ReceiptNumberField({ control }) {
         ref={ref}
         label={t('cases.fields.receiptNumber')}
         value={text}
-        isInvalid={error !== undefined}
+        isInvalid={fieldState.invalid}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
         onChangeText={handleChangeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={handleBlur}
+        onBlur={() => onChange(receiptNumber.value ?? value)}
       />
     </FieldLayout>
   );

@@ -2,7 +2,6 @@ import receiptPrefixes from '../../assets/data/receipt-prefixes.json' with { typ
 import { normalizeIdentifier } from './normalizeIdentifier.js';
 
 const RECEIPT_NUMBER_PATTERN = /^([A-Z]{3})\d{10}$/;
-const INCOMPLETE_RECEIPT_NUMBER_PATTERN = /^([A-Z]{1,2}|[A-Z]{3}\d{0,9})$/;
 
 /**
  * Returns `{ status, value }`. `status` is `empty`, `valid`, `unknownPrefix` or `invalid`; `value`
@@ -18,9 +17,4 @@ export function parseReceiptNumber(text) {
     return { status: 'invalid', value: null };
   }
   return { status: receiptPrefixes.includes(match[1]) ? 'valid' : 'unknownPrefix', value };
-}
-
-/** Returns whether appending characters to `text` can produce a receipt number. */
-export function isIncompleteReceiptNumber(text) {
-  return INCOMPLETE_RECEIPT_NUMBER_PATTERN.test(normalizeIdentifier(text));
 }

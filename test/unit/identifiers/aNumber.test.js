@@ -18,7 +18,15 @@ for (const text of SPELLINGS) {
   });
 }
 
-for (const text of ['A1234567', 'A1234567890', 'B123456789', 'A']) {
+for (const text of [
+  'A1234567',
+  'A1234567890',
+  'B123456789',
+  'A',
+  '04.03.1990',
+  '1990-03-04',
+  '123-45-6789',
+]) {
   test(`"${text}" is invalid`, () => {
     assert.deepEqual(parseANumber(text), { status: 'invalid', value: null });
   });
