@@ -13,8 +13,10 @@ export function findForm(text) {
   return formByNumber.get(normalizeFormText(text));
 }
 
-/** Returns the forms whose number or title contains `text`, the most common first. */
+/** Returns the forms whose number, title or keywords contain `text`, the most common first. */
 export function listFormSuggestions(text) {
   const query = normalizeFormText(text);
-  return forms.filter((form) => normalizeFormText(form.number + form.title).includes(query));
+  return forms.filter((form) =>
+    normalizeFormText(form.number + form.title + form.keywords).includes(query),
+  );
 }

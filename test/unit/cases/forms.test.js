@@ -14,3 +14,10 @@ test('a suggestion matches a word of the title without its accent', () => {
     ['I-129F'],
   );
 });
+
+test('a suggestion matches the everyday name of a form', () => {
+  assert.deepEqual(
+    listFormSuggestions('work permit').map((form) => form.number),
+    ['I-765'],
+  );
+});
