@@ -1,3 +1,4 @@
+import { useOverlayStore } from '../providers/OverlayProvider.js';
 import { useRepository } from '../providers/RecordsProvider.js';
 import { useErrorReporter } from './useErrorReporter.js';
 
@@ -7,9 +8,14 @@ import { useErrorReporter } from './useErrorReporter.js';
  */
 export function useCommit() {
   const repository = useRepository();
+  const overlayStore = useOverlayStore();
   const reportError = useErrorReporter();
 
   return async (operation, input) => {
+    // An earlier "nothing was saved" must not outlast a successful retry.
+    if (overlayStore.getState().toast?.tone === 'danger') {
+      overlayStore.setState({ toast: null });
+    }
     try {
       await repository.commit(operation, input);
       return true;

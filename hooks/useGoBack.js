@@ -1,7 +1,19 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 
 /** Returns `goBack()`, which opens Home when a deep link left no previous screen. */
 export function useGoBack() {
   const router = useRouter();
-  return () => (router.canGoBack() ? router.back() : router.replace('/'));
+  const navigation = useNavigation();
+
+  return () => {
+    // A second tap would otherwise close the previous screen too.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (router.canGoBack()) {
+      router.back();
+    } else {
+      router.replace('/');
+    }
+  };
 }

@@ -1,3 +1,4 @@
+import { appearance } from './appearance.js';
 import { appState } from './appState.js';
 import { unavailableBilling } from './billing.js';
 import { clipboard } from './clipboard.js';
@@ -13,12 +14,14 @@ import { logger } from './logger.js';
 import { notifications } from './notifications.js';
 import { PdfView } from './PdfView.js';
 import { pickers } from './pickers.js';
+import { screenReader } from './screenReader.js';
 import { secureStorage } from './secureStorage.js';
 import { sharing } from './sharing.js';
 import { speech } from './speech.js';
 
 export function createDeviceServices() {
   return {
+    appearance,
     appState,
     billing: unavailableBilling,
     clipboard,
@@ -34,6 +37,7 @@ export function createDeviceServices() {
     notifications,
     PdfView,
     pickers,
+    screenReader,
     secureStorage,
     sharing,
     speech,

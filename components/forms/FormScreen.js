@@ -2,11 +2,10 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useNavigation } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useGoBack } from '../../hooks/useGoBack.js';
-import { ConfirmDialog } from '../ui/ConfirmDialog.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';
 import { StackHeader } from '../ui/StackHeader.js';
+import { DiscardDialog } from './DiscardDialog.js';
 import { SubmitButton } from './SubmitButton.js';
 
 /**
@@ -14,7 +13,6 @@ import { SubmitButton } from './SubmitButton.js';
  * screen then calls `onSaved`, which defaults to going back. Leaving with unsaved edits asks first.
  */
 export function FormScreen({ form, title, subtitle, submitTitle, onSave, onSaved, children }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = useGoBack();
   const { isDirty } = useFormState({ control: form.control });
@@ -44,12 +42,8 @@ export function FormScreen({ form, title, subtitle, submitTitle, onSave, onSaved
     >
       {children}
       {blockedAction && (
-        <ConfirmDialog
-          title={t('forms.discard.title')}
-          message={t('forms.discard.message')}
-          confirmTitle={t('forms.discard.confirm')}
-          cancelTitle={t('forms.discard.cancel')}
-          onConfirm={() => navigation.dispatch(blockedAction)}
+        <DiscardDialog
+          onDiscard={() => navigation.dispatch(blockedAction)}
           onClose={() => setBlockedAction(null)}
         />
       )}

@@ -21,7 +21,7 @@ export function LaunchGate({ children }) {
     return (
       <Screen>
         <ActivityIndicator
-          aria-label={t('launch.loading')}
+          accessibilityLabel={t('launch.loading')}
           color={colors.foreground.accent}
           style={layoutStyles.fill}
         />

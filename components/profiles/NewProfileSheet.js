@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useProfileForm } from '../../hooks/profiles/useProfileForm.js';
-import { SubmitButton } from '../forms/SubmitButton.js';
-import { Sheet } from '../ui/Sheet.js';
+import { FormSheet } from '../forms/FormSheet.js';
 import { ProfileNameFields } from './ProfileNameFields.js';
 
 /** Creates a profile from inside another form and passes its id to `onCreate`. */
@@ -17,12 +16,8 @@ export function NewProfileSheet({ onCreate, onClose }) {
   }
 
   return (
-    <Sheet
-      title={t('profiles.new')}
-      footer={<SubmitButton form={form} onSubmit={createProfile} />}
-      onClose={onClose}
-    >
+    <FormSheet form={form} title={t('profiles.new')} onSubmit={createProfile} onClose={onClose}>
       <ProfileNameFields control={form.control} />
-    </Sheet>
+    </FormSheet>
   );
 }

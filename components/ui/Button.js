@@ -38,6 +38,7 @@ export function Button({
       type="clear"
       aria-label={label}
       aria-busy={isBusy}
+      android_ripple={{ color: colors.ripple, foreground: true }}
       disabled={isDisabled || isBusy}
       containerStyle={[styles.container, style]}
       buttonStyle={[styles.button, styles[variant], isDisabled && styles.disabled]}

@@ -6,6 +6,7 @@ import { CORNER_RADIUS, SPACE } from '../../lib/design/metrics.js';
 import { Backdrop } from './Backdrop.js';
 import { Button } from './Button.js';
 import { Column } from './Layout.js';
+import { ModalHeading } from './ModalHeading.js';
 import { ModalPortal } from './ModalPortal.js';
 import { Text } from './Text.js';
 
@@ -35,9 +36,7 @@ export function ConfirmDialog({
         <Backdrop onPress={onClose} />
         <View role="alertdialog" aria-label={title} style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.content}>
-            <Text role="heading" variant="section">
-              {title}
-            </Text>
+            <ModalHeading>{title}</ModalHeading>
             <Text tone="muted">{message}</Text>
             {children}
             <Column style={styles.buttons}>

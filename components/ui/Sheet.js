@@ -8,9 +8,9 @@ import { usePageStyle } from '../../hooks/usePageStyle.js';
 import { CORNER_RADIUS, SPACE } from '../../lib/design/metrics.js';
 import { Backdrop } from './Backdrop.js';
 import { layoutStyles, Row } from './Layout.js';
+import { ModalHeading } from './ModalHeading.js';
 import { ModalPortal } from './ModalPortal.js';
 import { RoundButton } from './RoundButton.js';
-import { Text } from './Text.js';
 
 const ENTERING_ANIMATION = FadeInDown.duration(160);
 
@@ -36,9 +36,7 @@ export function Sheet({ title, footer, onClose, children }) {
           style={[pageStyle, styles.sheet, insetStyle]}
         >
           <Row>
-            <Text role="heading" variant="section" style={layoutStyles.fill}>
-              {title}
-            </Text>
+            <ModalHeading style={layoutStyles.fill}>{title}</ModalHeading>
             <RoundButton icon="x" label={t('common.close')} onPress={onClose} />
           </Row>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -19,7 +19,7 @@ export function SwitchRow({ icon, title, subtitle, value, isDisabled, onChange }
       subtitle={subtitle}
       accessory={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}

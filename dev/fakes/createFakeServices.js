@@ -14,12 +14,14 @@ import { createFakePickers } from './pickers.js';
 import { createFakeSecureStorage } from './secureStorage.js';
 import { createFakeSharing } from './sharing.js';
 import { createFakeSpeech } from './speech.js';
+import { fakeAppearance, fakeScreenReader } from './systemInterface.js';
 
 /** Returns in-memory versions of every service except the native views (see nativeViews.js). */
 export function createFakeServices() {
   const clock = createFakeClock();
   const files = createFakeFiles();
   return {
+    appearance: fakeAppearance,
     appState: createFakeAppState(),
     billing: createFakeBilling(),
     clipboard: createFakeClipboard(),
@@ -33,6 +35,7 @@ export function createFakeServices() {
     logger: createFakeLogger(),
     notifications: createFakeNotifications(),
     pickers: createFakePickers(files),
+    screenReader: fakeScreenReader,
     secureStorage: createFakeSecureStorage(),
     sharing: createFakeSharing(files),
     speech: createFakeSpeech(),

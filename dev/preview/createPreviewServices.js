@@ -7,6 +7,7 @@ import { images } from '../../services/images.js';
 import { logger } from '../../services/logger.js';
 import { speech } from '../../services/speech.js';
 import { createFakeBilling } from '../fakes/billing.js';
+import { fakeAppearance, fakeScreenReader } from '../fakes/systemInterface.js';
 import { browserDateTimePicker } from './browserDateTimePicker.js';
 import { createBrowserFiles } from './browserFiles.js';
 import { createBrowserKeyValueStorage } from './browserKeyValueStorage.js';
@@ -21,6 +22,7 @@ import { createBrowserSharing } from './browserSharing.js';
 export function createPreviewServices(query) {
   const files = createBrowserFiles(query);
   return {
+    appearance: fakeAppearance,
     appState,
     billing: createFakeBilling({
       buyStatus: query.get('purchase') ?? 'purchased',
@@ -39,6 +41,7 @@ export function createPreviewServices(query) {
     notifications: createBrowserNotifications(query),
     PdfView: BrowserPdfView,
     pickers: createBrowserPickers(query),
+    screenReader: fakeScreenReader,
     secureStorage: browserSecureStorage,
     sharing: createBrowserSharing(files),
     speech,

@@ -9,6 +9,7 @@ export const COLOR_SCHEMES = {
     border: '#D5DCE3',
     controlBorder: '#87929F',
     backdrop: '#0A141C8C',
+    ripple: '#9AA5B166',
     foreground: {
       default: '#14202A',
       muted: '#55626F',
@@ -45,6 +46,7 @@ export const COLOR_SCHEMES = {
     border: '#2D3137',
     controlBorder: '#666D77',
     backdrop: '#000000B8',
+    ripple: '#6B758066',
     foreground: {
       default: '#F3F5F6',
       muted: '#A2AAB3',
