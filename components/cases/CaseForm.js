@@ -1,16 +1,20 @@
 import { useRouter } from 'expo-router';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useTemplateOffer } from '../../hooks/templates/useTemplateOffer.js';
 import { useCommit } from '../../hooks/useCommit.js';
 import { useRecordId } from '../../hooks/useRecordId.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { saveCase } from '../../lib/cases/caseOperations.js';
 import { CASE_STATUSES, caseFormSchema } from '../../lib/cases/caseSchema.js';
 import { getRecordRoute } from '../../lib/navigation/recordRoutes.js';
+import { findFormTemplate } from '../../lib/templates/templates.js';
 import { ChoiceField } from '../forms/ChoiceField.js';
 import { DateField } from '../forms/DateTimeFields.js';
 import { FormScreen } from '../forms/FormScreen.js';
 import { TextField } from '../forms/TextField.js';
 import { ProfileField } from '../profiles/ProfileField.js';
+import { TemplateOfferCard } from '../templates/TemplateOfferCard.js';
 import { Card } from '../ui/Card.js';
 import { FormTypeField } from './FormTypeField.js';
 import { ReceiptNumberField } from './ReceiptNumberField.js';
@@ -34,6 +38,9 @@ export function CaseForm({ caseRecord, profileId = null }) {
   const id = useRecordId(caseRecord);
   const form = useSchemaForm(caseFormSchema, caseRecord ?? { ...NEW_CASE_VALUES, profileId });
   const { control } = form;
+  const formType = useWatch({ control, name: 'formType' });
+  const template = caseRecord ? undefined : findFormTemplate(formType);
+  const offer = useTemplateOffer(template);
   const statusOptions = CASE_STATUSES.map((value) => ({
     value,
     label: t(`cases.statuses.${value}`),
@@ -44,7 +51,7 @@ export function CaseForm({ caseRecord, profileId = null }) {
     <FormScreen
       form={form}
       title={t(caseRecord ? 'cases.edit' : 'cases.new')}
-      onSave={(values) => commit(saveCase, { id, values })}
+      onSave={(values) => commit(saveCase, { id, values, templateLines: offer.acceptedLines })}
       onSaved={caseRecord ? undefined : openNewCase}
     >
       <Card title={t('cases.groups.case')}>
@@ -57,6 +64,7 @@ export function CaseForm({ caseRecord, profileId = null }) {
         <FormTypeField control={control} />
         <ProfileField control={control} label={t('cases.fields.profile')} />
       </Card>
+      {template && <TemplateOfferCard template={template} offer={offer} />}
       <Card title={t('cases.groups.numbers')}>
         <ReceiptNumberField control={control} />
         <TextField

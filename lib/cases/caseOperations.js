@@ -1,19 +1,43 @@
 import { unlinkDocuments } from '../documents/documentLinks.js';
+import { putDatedRecord } from '../reminders/linkedReminders.js';
 import { putRecord, removeRecord } from '../storage/changeSet.js';
 import { COLLECTION_NAMES } from '../storage/collections.js';
 import { selectRecord, selectRecords } from '../storage/selectors.js';
+import { addTemplateLines } from '../templates/templateOperations.js';
+import { listSharedDocuments } from './caseDeletion.js';
 
-/** Creates or updates the case `id`. */
-export function saveCase(state, { id, values }, { timestamp }) {
-  const baseRecord = selectRecord(state, 'cases', { id }) ?? { id, createdAt: timestamp };
-  return [putRecord('cases', { ...baseRecord, ...values, updatedAt: timestamp })];
+/** Creates or updates the case `id`, and adds the records of `templateLines` to it. */
+export function saveCase(state, { id, values, templateLines = [] }, context) {
+  const baseRecord = selectRecord(state, 'cases', { id }) ?? { id, createdAt: context.timestamp };
+  const caseRecord = { ...baseRecord, ...values, updatedAt: context.timestamp };
+  return [
+    putRecord('cases', caseRecord),
+    ...addTemplateLines(state, { caseRecord, lines: templateLines }, context),
+  ];
 }
 
-/** Deletes the case `id`, its records, and the links from other cases to its documents. */
-export function deleteCase(state, { id }) {
+function unassignSharedDocuments(state, caseId, context) {
+  return listSharedDocuments(state, caseId).flatMap(({ documentRecord: previousRecord }) => {
+    const record = { ...previousRecord, caseId: null };
+    return putDatedRecord(state, { type: 'document', previousRecord, record }, context);
+  });
+}
+
+function unlinkSharedDocuments(state, caseId) {
+  const linkChanges = unlinkDocuments(state, selectRecords(state, 'documents', caseId));
+  return linkChanges.filter((change) => change.partitionId !== caseId);
+}
+
+/**
+ * Deletes the case `id` and its records. With `keepsSharedDocuments`, the documents to which other
+ * cases link remain, without a case; otherwise they are deleted and those links are cleared.
+ */
+export function deleteCase(state, { id, keepsSharedDocuments = false }, context) {
   const removals = COLLECTION_NAMES.flatMap((collection) =>
     selectRecords(state, collection, id).map((record) => removeRecord(collection, record)),
   );
-  const linkChanges = unlinkDocuments(state, selectRecords(state, 'documents', id));
-  return [...removals, ...linkChanges.filter((change) => change.partitionId !== id)];
+  const sharedDocumentChanges = keepsSharedDocuments
+    ? unassignSharedDocuments(state, id, context)
+    : unlinkSharedDocuments(state, id);
+  return [...removals, ...sharedDocumentChanges];
 }

@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { deleteCase } from '../../../lib/cases/caseOperations.js';
+import { countDeletedContent } from '../../../lib/cases/caseDeletion.js';
+import { deleteCase, saveCase } from '../../../lib/cases/caseOperations.js';
+import { listTemplateLines } from '../../../lib/templates/templateLines.js';
+import { findTemplate } from '../../../lib/templates/templates.js';
 import {
   buildCase,
   buildChecklistItem,
@@ -50,4 +53,87 @@ test('deleting a case keeps the documents of its profile', async () => {
   await repository.commit(deleteCase, { id: 'case-1' });
 
   assert.deepEqual(listCollection('documents'), [passport]);
+});
+
+function seedSharedDocument() {
+  return seedRepository({
+    cases: [buildCase(), buildCase({ id: 'case-2' })],
+    documents: [
+      buildDocument(),
+      buildDocument({ id: 'unshared', filePath: 'documents/file-2.pdf' }),
+    ],
+    milestones: [buildMilestone({ caseId: 'case-2', documentId: 'document-1' })],
+    checklistItems: [buildChecklistItem({ documentId: 'unshared' })],
+  });
+}
+
+const KEEPING_DELETION = { id: 'case-1', keepsSharedDocuments: true };
+
+test('keeping shared documents keeps only those that another case links to', async () => {
+  const { repository, listCollection } = await seedSharedDocument();
+
+  await repository.commit(deleteCase, KEEPING_DELETION);
+
+  assert.deepEqual(listCollection('documents'), [buildDocument({ caseId: null })]);
+});
+
+test('a kept document keeps its file', async () => {
+  const { repository, services } = await seedSharedDocument();
+
+  await repository.commit(deleteCase, KEEPING_DELETION);
+
+  assert.deepEqual(await services.files.listPaths(), ['documents/file-1.pdf']);
+});
+
+test('a link to a kept document remains', async () => {
+  const { repository, listCollection } = await seedSharedDocument();
+
+  await repository.commit(deleteCase, KEEPING_DELETION);
+
+  assert.equal(listCollection('milestones')[0].documentId, 'document-1');
+});
+
+test('the expiry reminder of a kept document moves with it', async () => {
+  const { repository, listCollection } = await seedRepository({
+    cases: [buildCase(), buildCase({ id: 'case-2' })],
+    documents: [buildDocument({ expiryDate: '2027-02-01' })],
+    checklistItems: [buildChecklistItem({ caseId: 'case-2', documentId: 'document-1' })],
+    reminders: [
+      buildReminder({
+        linkedRecord: { type: 'document', id: 'document-1' },
+        notificationOffsetDays: [7],
+      }),
+    ],
+  });
+
+  await repository.commit(deleteCase, KEEPING_DELETION);
+
+  assert.deepEqual(
+    listCollection('reminders').map(({ caseId }) => caseId),
+    [null],
+  );
+});
+
+test('the count of deleted content excludes a kept document', async () => {
+  const { repository } = await seedSharedDocument();
+
+  assert.deepEqual(countDeletedContent(repository.store.getState(), KEEPING_DELETION), [
+    { collection: 'checklistItems', count: 1 },
+    { collection: 'documents', count: 1 },
+  ]);
+});
+
+test('a new case and its template lines are stored by one commit', async () => {
+  const { repository, listCollection } = await seedRepository();
+  const template = findTemplate('i-485');
+
+  await repository.commit(saveCase, {
+    id: 'case-1',
+    values: buildCase(),
+    templateLines: listTemplateLines(template),
+  });
+
+  assert.equal(listCollection('cases').length, 1);
+  assert.equal(listCollection('milestones').length, template.milestones.length);
+  assert.equal(listCollection('checklistItems').length, template.checklistItems.length);
 });
