@@ -1,40 +1,58 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useRetainedItemIds } from '../../hooks/checklists/useRetainedItemIds.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { sortChecklistItems } from '../../lib/checklists/checklistLists.js';
+import {
+  listOpenItems,
+  listPreviewItems,
+  sortChecklistItems,
+} from '../../lib/checklists/checklistLists.js';
 import { CaseSection, PREVIEW_ROW_COUNT } from '../cases/CaseSection.js';
+import { AddTemplateButton } from '../templates/AddTemplateButton.js';
+import { EmptyRow } from '../ui/EmptyRow.js';
+import { Column } from '../ui/Layout.js';
 import { ListGroup } from '../ui/ListGroup.js';
 import { RoundButton } from '../ui/RoundButton.js';
-import { ChecklistItemCheckbox } from './ChecklistItemCheckbox.js';
+import { ChecklistItemRow } from './ChecklistItemRow.js';
 import { ChecklistProgress } from './ChecklistProgress.js';
 
+/** The progress and the first open items of the case `caseId`. */
 export function CaseChecklistSection({ caseId }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const items = sortChecklistItems(useRecords('checklistItems', caseId));
+  const items = useRecords('checklistItems', caseId);
+  const { retainedIds, retainItem } = useRetainedItemIds();
+  const listedItems = sortChecklistItems(listOpenItems(items, retainedIds));
   const listRoute = `/cases/${caseId}/checklist`;
 
   return (
-    <CaseSection
-      title={t('checklists.title')}
-      count={items.length}
-      emptyIcon="check-square"
-      emptyMessage={t('checklists.empty.message')}
-      listRoute={listRoute}
-      addButton={
-        <RoundButton
-          icon="plus"
-          label={t('checklists.add')}
-          onPress={() => router.push(`${listRoute}?focus=input`)}
-        />
-      }
-    >
-      <ChecklistProgress items={items} />
-      <ListGroup>
-        {items.slice(0, PREVIEW_ROW_COUNT).map((item) => (
-          <ChecklistItemCheckbox key={item.id} item={item} />
-        ))}
-      </ListGroup>
-    </CaseSection>
+    <Column>
+      <CaseSection
+        title={t('checklists.title')}
+        count={items.length}
+        emptyIcon="check-square"
+        emptyMessage={t('checklists.empty.message')}
+        listRoute={listRoute}
+        addButton={
+          <RoundButton
+            icon="plus"
+            label={t('checklists.add')}
+            onPress={() => router.navigate(`${listRoute}?focus=input`)}
+          />
+        }
+      >
+        <ChecklistProgress items={items} />
+        {listedItems.length === 0 ? (
+          <EmptyRow icon="check-circle" message={t('checklists.allDone')} />
+        ) : (
+          <ListGroup>
+            {listPreviewItems(listedItems, PREVIEW_ROW_COUNT).map((item) => (
+              <ChecklistItemRow key={item.id} item={item} text={item.text} onToggle={retainItem} />
+            ))}
+          </ListGroup>
+        )}
+      </CaseSection>
+      {items.length === 0 && <AddTemplateButton caseId={caseId} variant="secondary" />}
+    </Column>
   );
 }

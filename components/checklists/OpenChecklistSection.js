@@ -1,34 +1,70 @@
+import { useRouter } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAllRecords, useRecord } from '../../hooks/useRecords.js';
-import { listOpenChecklistItems } from '../../lib/checklists/checklistLists.js';
+import { useMaskedCaseTitle } from '../../hooks/checklists/useMaskedCaseTitle.js';
+import { useRetainedItemIds } from '../../hooks/checklists/useRetainedItemIds.js';
+import { useMaskText } from '../../hooks/identifiers/useMaskText.js';
+import { useAllRecords } from '../../hooks/useRecords.js';
+import {
+  countDoneItems,
+  listOpenItems,
+  listPreviewItems,
+  sortItemsByDueDate,
+} from '../../lib/checklists/checklistLists.js';
+import { Button } from '../ui/Button.js';
 import { EmptyRow } from '../ui/EmptyRow.js';
 import { ListGroup } from '../ui/ListGroup.js';
 import { Section } from '../ui/Section.js';
-import { ChecklistItemCheckbox } from './ChecklistItemCheckbox.js';
+import { ChecklistItemRow } from './ChecklistItemRow.js';
 
-const MAX_ROW_COUNT = 5;
+const MAX_OPEN_ROW_COUNT = 5;
 
-function OpenItemRow({ item }) {
-  const caseRecord = useRecord('cases', { id: item.caseId });
-  return <ChecklistItemCheckbox item={item} subtitle={caseRecord.title} />;
-}
+const OpenItemRow = memo(function OpenItemRow({ item, onToggle }) {
+  const maskText = useMaskText();
+  const caseTitle = useMaskedCaseTitle(item.caseId);
+  return (
+    <ChecklistItemRow
+      item={item}
+      text={maskText(item.text)}
+      subtitle={caseTitle}
+      onToggle={onToggle}
+    />
+  );
+});
 
-/** The open checklist items of every case. */
+/** The first open checklist items of all cases, and a link to the rest. */
 export function OpenChecklistSection() {
   const { t } = useTranslation();
-  const items = listOpenChecklistItems(useAllRecords('checklistItems'));
+  const router = useRouter();
+  const { retainedIds, retainItem } = useRetainedItemIds();
+  const items = sortItemsByDueDate(listOpenItems(useAllRecords('checklistItems'), retainedIds));
+  const title = t('checklists.open.title');
 
-  return (
-    <Section title={t('checklists.open.title')} count={items.length}>
-      {items.length === 0 ? (
+  if (items.length === 0) {
+    return (
+      <Section title={title}>
         <EmptyRow icon="check-square" message={t('checklists.open.empty')} />
-      ) : (
-        <ListGroup>
-          {items.slice(0, MAX_ROW_COUNT).map((item) => (
-            <OpenItemRow key={item.id} item={item} />
-          ))}
-        </ListGroup>
-      )}
+      </Section>
+    );
+  }
+  return (
+    <Section
+      title={title}
+      count={items.length - countDoneItems(items)}
+      action={
+        <Button
+          variant="link"
+          title={t('common.seeAll')}
+          label={t('common.seeAllNamed', { name: title })}
+          onPress={() => router.navigate('/checklists')}
+        />
+      }
+    >
+      <ListGroup>
+        {listPreviewItems(items, MAX_OPEN_ROW_COUNT).map((item) => (
+          <OpenItemRow key={item.id} item={item} onToggle={retainItem} />
+        ))}
+      </ListGroup>
     </Section>
   );
 }

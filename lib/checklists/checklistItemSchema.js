@@ -1,6 +1,6 @@
 import * as v from 'valibot';
+import { notificationOffsetDaysSchema } from '../reminders/reminderSchema.js';
 import {
-  countSchema,
   createRequiredTextSchema,
   flagSchema,
   idSchema,
@@ -14,10 +14,14 @@ export const checklistItemSchema = v.object({
   caseId: idSchema,
   text: createRequiredTextSchema(MAX_LINE_LENGTH),
   done: flagSchema,
-  order: countSchema,
+  // A moved item takes a value between those of its neighbors, so it can be fractional or negative.
+  order: v.pipe(v.number(), v.finite()),
   dueDate: optionalDateSchema,
   documentId: optionalIdSchema,
   isSample: flagSchema,
 });
 
-export const newChecklistItemSchema = v.pick(checklistItemSchema, ['text']);
+export const checklistItemFormSchema = v.object({
+  ...v.pick(checklistItemSchema, ['text', 'done', 'dueDate', 'documentId']).entries,
+  notificationOffsetDays: v.nullable(notificationOffsetDaysSchema),
+});

@@ -1,5 +1,6 @@
+import { clearMissingDocumentLink } from '../documents/clearMissingDocumentLink.js';
 import { putRecord } from './changeSet.js';
-import { listRecords, selectRecord } from './selectors.js';
+import { selectRecord } from './selectors.js';
 
 /** Returns `{ collection, record }` for each record of `state` that `changes` removes. */
 export function listRemovedRecords(state, changes) {
@@ -10,12 +11,6 @@ export function listRemovedRecords(state, changes) {
       record: selectRecord(state, collection, { id, caseId: partitionId }),
     }))
     .filter(({ record }) => record !== undefined);
-}
-
-function clearMissingDocumentLink(state, record) {
-  const isLinkValid =
-    !record.documentId || listRecords(state.documents).some(({ id }) => id === record.documentId);
-  return isLinkValid ? record : { ...record, documentId: null };
 }
 
 /** Reinserts the result of `listRemovedRecords`, except the records whose case is gone. */

@@ -1,0 +1,1 @@
+export { OpenItemList as default } from '../components/checklists/OpenItemList.js';

@@ -1,0 +1,51 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { moveChecklistItem } from '../../lib/checklists/checklistOperations.js';
+import { getRecordRoute } from '../../lib/navigation/recordRoutes.js';
+import { useCommit } from '../useCommit.js';
+import { useDeleteChecklistItem } from './useDeleteChecklistItem.js';
+
+/**
+ * Returns the `{ icon, title, onPress }` actions of a row by name. `previousId` and `nextId` name
+ * the visible neighbors of `item`, and are undefined at the ends of the list.
+ */
+export function useChecklistItemActions(item, { previousId, nextId }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const commit = useCommit();
+  const deleteItem = useDeleteChecklistItem();
+
+  async function moveItem(targetId, announcement) {
+    if (await commit(moveChecklistItem, { id: item.id, caseId: item.caseId, targetId })) {
+      AccessibilityInfo.announceForAccessibility(announcement);
+    }
+  }
+
+  const moveUp = {
+    icon: 'arrow-up',
+    title: t('checklists.move.up'),
+    onPress: () => moveItem(previousId, t('checklists.move.movedUp')),
+  };
+  const moveDown = {
+    icon: 'arrow-down',
+    title: t('checklists.move.down'),
+    onPress: () => moveItem(nextId, t('checklists.move.movedDown')),
+  };
+  return {
+    edit: {
+      icon: 'edit-2',
+      title: t('checklists.edit'),
+      subtitle: t('checklists.editHint'),
+      onPress: () => router.navigate(getRecordRoute('checklistItems', item)),
+    },
+    ...(previousId && { moveUp }),
+    ...(nextId && { moveDown }),
+    delete: {
+      icon: 'trash-2',
+      tone: 'danger',
+      title: t('checklists.delete'),
+      onPress: () => deleteItem(item),
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  listOpenItems,
+  listPreviewItems,
+  sortItemsByCase,
+  sortItemsByDueDate,
+} from '../../../lib/checklists/checklistLists.js';
+import { buildCase, buildChecklistItem } from '../../support/records.js';
+
+function listIds(items) {
+  return items.map(({ id }) => id);
+}
+
+test('items with a due date sort first, the soonest at the top', () => {
+  const items = [
+    buildChecklistItem({ id: 'undated' }),
+    buildChecklistItem({ id: 'later', dueDate: '2027-05-01' }),
+    buildChecklistItem({ id: 'sooner', dueDate: '2027-02-01' }),
+  ];
+
+  assert.deepEqual(listIds(sortItemsByDueDate(items)), ['sooner', 'later', 'undated']);
+});
+
+test('sorting by case keeps the items of one case together', () => {
+  const cases = [buildCase({ title: 'Work permit' }), buildCase({ id: 'case-2', title: 'asylum' })];
+  const items = [
+    buildChecklistItem({ id: 'c', order: 2 }),
+    buildChecklistItem({ id: 'a', caseId: 'case-2', order: 1 }),
+    buildChecklistItem({ id: 'b', order: 0 }),
+  ];
+
+  assert.deepEqual(listIds(sortItemsByCase(items, cases)), ['a', 'b', 'c']);
+});
+
+test('a done item is listed only if it is retained', () => {
+  const items = ['a', 'b'].map((id) => buildChecklistItem({ id, done: true }));
+
+  assert.deepEqual(listIds(listOpenItems(items, ['b'])), ['b']);
+});
+
+test('a preview grows by one item for each done item', () => {
+  const items = ['a', 'b', 'c', 'd'].map((id) => buildChecklistItem({ id, done: id === 'a' }));
+
+  assert.deepEqual(listIds(listPreviewItems(items, 2)), ['a', 'b', 'c']);
+});
