@@ -1,8 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices.js';
-import { buildCase, buildDocument, buildReminder } from '../../support/records.js';
+import {
+  buildCase,
+  buildChecklistItem,
+  buildDocument,
+  buildReminder,
+} from '../../support/records.js';
 import { renderApp } from '../../support/renderApp.js';
-import { pressButton } from '../../support/userActions.js';
+import { readStoredRecords } from '../../support/repository.js';
+import { pressButton, setSwitch } from '../../support/userActions.js';
 
 const records = {
   cases: [buildCase()],
@@ -53,4 +59,51 @@ test('a screen reader can delete a case from the list without a swipe', async ()
   await pressButton('Delete');
 
   expect(screen.getByText('No cases yet')).toBeOnTheScreen();
+});
+
+test('the confirmation offers nothing to keep when no other case links to a document', async () => {
+  await renderApp({ url: '/cases/case-1', records });
+
+  await pressButton('Delete case');
+
+  expect(screen.queryByRole('switch')).toBeNull();
+});
+
+describe('when another case links to a document', () => {
+  async function openConfirmation() {
+    const services = await renderApp({
+      url: '/cases/case-1',
+      records: {
+        ...records,
+        cases: [buildCase(), buildCase({ id: 'case-2', title: 'Work permit' })],
+        checklistItems: [buildChecklistItem({ caseId: 'case-2', documentId: 'document-1' })],
+      },
+    });
+    await pressButton('Delete case');
+    return services;
+  }
+
+  test('the confirmation names the document and that case', async () => {
+    await openConfirmation();
+
+    expect(screen.getByText('Receipt notice')).toBeOnTheScreen();
+    expect(screen.getByText('Also used by Work permit')).toBeOnTheScreen();
+  });
+
+  test('the document is kept by default', async () => {
+    const services = await openConfirmation();
+
+    await pressButton('Delete');
+
+    expect(readStoredRecords(services, 'documents')).toMatchObject([{ id: 'document-1' }]);
+  });
+
+  test('declining to keep the document deletes it', async () => {
+    const services = await openConfirmation();
+
+    await setSwitch('Keep this document', false);
+    await pressButton('Delete');
+
+    expect(readStoredRecords(services, 'documents')).toEqual([]);
+  });
 });
