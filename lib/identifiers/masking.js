@@ -1,35 +1,64 @@
-const MASK_CHARACTER = '*';
+// A rule is `{ pattern, maskValue }`. The global `pattern` runs on the result of `foldText`. Its
+// only capture group, if it has one, is a leading label, which is kept. `maskValue` receives the
+// rest of the match and returns its replacement.
+import sortBy from 'lodash/sortBy.js';
+import { mapRangesToSource } from '../text/sourceRanges.js';
+import { listBirthDateRules } from './birthDateRules.js';
+import { foldText } from './foldText.js';
+import { PERSONAL_NUMBER_RULES } from './personalNumberRules.js';
+import { RECEIPT_NUMBER_RULES } from './receiptNumberRules.js';
+import { listStoredNumberRules } from './storedNumberRules.js';
 
-function maskExceptSuffix(text, suffixLength) {
-  return text.slice(-suffixLength).padStart(text.length, MASK_CHARACTER);
+export {
+  maskANumber,
+  maskBirthDate,
+  maskReceiptNumber,
+  maskReferenceNumber,
+} from './valueMasks.js';
+
+function findRanges(foldedText, { pattern, maskValue }) {
+  return Array.from(foldedText.matchAll(pattern), (match) => {
+    const [matchedText, label = ''] = match;
+    return {
+      start: match.index + label.length,
+      end: match.index + matchedText.length,
+      replacement: maskValue(matchedText.slice(label.length)),
+    };
+  });
 }
 
-/** "ABC1234567890" becomes "ABC******7890". */
-export function maskReceiptNumber(receiptNumber) {
-  return receiptNumber.slice(0, 3) + maskExceptSuffix(receiptNumber.slice(3), 4);
+/** A range inside another is skipped. Of two equal ranges, the earlier element applies. */
+function replaceRanges(text, ranges) {
+  let result = '';
+  let index = 0;
+  for (const { start, end, replacement } of sortBy(ranges, ['start', (range) => -range.end])) {
+    if (end > index) {
+      result += text.slice(index, start) + replacement;
+      index = end;
+    }
+  }
+  return result + text.slice(index);
 }
 
-/** "A123456789" becomes "A******789". */
-export function maskANumber(aNumber) {
-  return `A${maskExceptSuffix(aNumber.slice(1), 3)}`;
-}
-
-/** "CDJ2027123456" becomes "*********3456". */
-export function maskReferenceNumber(referenceNumber) {
-  return maskExceptSuffix(referenceNumber, 4);
-}
-
-/** "1952-03-04" becomes "1952". */
-export function maskBirthDate(birthDate) {
-  return birthDate.slice(0, 4);
-}
-
-/** Masks the identifiers in `text`, and each date of `birthDates`. */
-export function maskText(text, { birthDates = [] } = {}) {
-  return text
-    .replace(/\b[A-Z]{3}\d{10}\b/gi, maskReceiptNumber)
-    .replace(/\bA\d{8,9}\b/gi, maskANumber)
-    .replace(/\d{4}-\d{2}-\d{2}/g, (date) =>
-      birthDates.includes(date) ? maskBirthDate(date) : date,
-    );
+/**
+ * Masks the receipt numbers, A-numbers and Social Security numbers in `text`, each `YYYY-MM-DD` date
+ * of `birthDates`, and each of `storedNumbers`. Every other character is returned unchanged.
+ * `getMaskOptions` derives both options from the records.
+ */
+export function maskText(text, { birthDates = [], storedNumbers = [] } = {}) {
+  const foldedText = foldText(text);
+  if (!/\d/.test(foldedText)) {
+    return text;
+  }
+  const rules = [
+    ...listBirthDateRules(birthDates, foldedText),
+    ...RECEIPT_NUMBER_RULES,
+    ...PERSONAL_NUMBER_RULES,
+    ...listStoredNumberRules(storedNumbers, foldedText),
+  ];
+  const ranges = rules.flatMap((rule) => findRanges(foldedText, rule));
+  if (ranges.length === 0) {
+    return text;
+  }
+  return replaceRanges(text, mapRangesToSource(ranges, text, foldText));
 }
