@@ -1,43 +1,40 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useNoteDraft } from '../../hooks/notes/useNoteDraft.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { sortNotes } from '../../lib/notes/noteLists.js';
 import { CaseSection, PREVIEW_ROW_COUNT } from '../cases/CaseSection.js';
-import { Card } from '../ui/Card.js';
-import { DetailRow } from '../ui/DetailRow.js';
 import { RoundButton } from '../ui/RoundButton.js';
+import { CaseNotesCard } from './CaseNotesCard.js';
 import { NoteCard } from './NoteCard.js';
+import { NoteDraftCard } from './NoteDraftCard.js';
+
+const MAX_LINE_COUNT = 4;
 
 /** `summary` is the case's own `notes` field. */
 export function CaseNotesSection({ caseId, summary }) {
   const { t } = useTranslation();
   const router = useRouter();
   const notes = sortNotes(useRecords('notes', caseId));
-  const hasSummary = summary !== '';
+  const draft = useNoteDraft(caseId);
   const listRoute = `/cases/${caseId}/notes`;
+  const openNewNote = () => router.navigate(`${listRoute}/new`);
 
   return (
     <CaseSection
       title={t('notes.title')}
-      count={notes.length + (hasSummary ? 1 : 0)}
+      count={notes.length + [summary, draft].filter(Boolean).length}
       emptyIcon="edit-3"
       emptyMessage={t('notes.empty.message')}
       listRoute={listRoute}
-      addButton={
-        <RoundButton
-          icon="plus"
-          label={t('notes.add')}
-          onPress={() => router.push(`${listRoute}/new`)}
-        />
-      }
+      addButton={<RoundButton icon="plus" label={t('notes.add')} onPress={openNewNote} />}
     >
-      {hasSummary && (
-        <Card>
-          <DetailRow label={t('cases.fields.notes')} value={summary} />
-        </Card>
+      {summary !== '' && (
+        <CaseNotesCard caseId={caseId} summary={summary} maxLineCount={MAX_LINE_COUNT} />
       )}
+      {draft && <NoteDraftCard draft={draft} onPress={openNewNote} />}
       {notes.slice(0, PREVIEW_ROW_COUNT).map((note) => (
-        <NoteCard key={note.id} note={note} />
+        <NoteCard key={note.id} note={note} maxLineCount={MAX_LINE_COUNT} />
       ))}
     </CaseSection>
   );

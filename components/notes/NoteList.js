@@ -1,30 +1,54 @@
 import { useRouter } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNoteDraft } from '../../hooks/notes/useNoteDraft.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { sortNotes } from '../../lib/notes/noteLists.js';
+import { listNoteTypes, sortNotes } from '../../lib/notes/noteLists.js';
 import { Button } from '../ui/Button.js';
 import { EmptyView } from '../ui/EmptyView.js';
+import { FilterChips } from '../ui/FilterChips.js';
+import { Column } from '../ui/Layout.js';
 import { ListScreen } from '../ui/ListScreen.js';
 import { StackHeader } from '../ui/StackHeader.js';
+import { CaseNotesCard } from './CaseNotesCard.js';
 import { NoteCard } from './NoteCard.js';
+import { NoteDraftCard } from './NoteDraftCard.js';
+
+const MAX_LINE_COUNT = 12;
 
 export function NoteList({ caseRecord }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const notes = sortNotes(useRecords('notes', caseRecord.id));
+  const { id: caseId, notes: summary } = caseRecord;
+  const notes = sortNotes(useRecords('notes', caseId));
+  const draft = useNoteDraft(caseId);
+  const [selectedType, setSelectedType] = useState(null);
+
+  const types = listNoteTypes(notes);
+  const typeOptions = types.map((type) => ({ value: type, label: t(`notes.types.${type}`) }));
+  const activeType = types.includes(selectedType) ? selectedType : null;
+  const openNewNote = () => router.navigate(`/cases/${caseId}/notes/new`);
 
   return (
     <ListScreen
       header={<StackHeader title={t('notes.title')} subtitle={caseRecord.title} />}
-      footer={
-        <Button
-          icon="plus"
-          title={t('notes.add')}
-          onPress={() => router.push(`/cases/${caseRecord.id}/notes/new`)}
-        />
+      footer={<Button icon="plus" title={t('notes.add')} onPress={openNewNote} />}
+      data={notes.filter((note) => activeType === null || note.type === activeType)}
+      renderItem={({ item }) => <NoteCard note={item} maxLineCount={MAX_LINE_COUNT} />}
+      ListHeaderComponent={
+        <Column>
+          {summary !== '' && <CaseNotesCard caseId={caseId} summary={summary} />}
+          {draft && <NoteDraftCard draft={draft} onPress={openNewNote} />}
+          {types.length > 1 && (
+            <FilterChips
+              label={t('notes.filter.label')}
+              options={[{ value: null, label: t('notes.filter.all') }, ...typeOptions]}
+              value={activeType}
+              onChange={setSelectedType}
+            />
+          )}
+        </Column>
       }
-      data={notes}
-      renderItem={({ item }) => <NoteCard note={item} />}
       ListEmptyComponent={
         <EmptyView
           icon="edit-3"

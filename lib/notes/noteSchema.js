@@ -20,3 +20,8 @@ export const noteSchema = v.object({
 });
 
 export const noteFormSchema = v.omit(noteSchema, ['id', 'caseId', 'isSample']);
+
+/** Returns the fields of a note or a note draft that the form edits. */
+export function getNoteValues({ text, type, date, isPinned }) {
+  return { text, type, date, isPinned };
+}
