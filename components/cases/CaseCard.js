@@ -1,11 +1,13 @@
 import { useRouter } from 'expo-router';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMaskText } from '../../hooks/identifiers/useMaskText.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { formatCalendarDate } from '../../lib/dates/dateText.js';
-import { maskReceiptNumber } from '../../lib/identifiers/masking.js';
+import { maskReceiptNumber, maskReferenceNumber } from '../../lib/identifiers/masking.js';
 import { getRecordRoute } from '../../lib/navigation/recordRoutes.js';
 import { joinDetails } from '../../lib/text/joinDetails.js';
+import { SampleBadge } from '../sample/SampleBadge.js';
 import { Badge } from '../ui/Badge.js';
 import { Icon } from '../ui/Icon.js';
 import { Column, layoutStyles, Row } from '../ui/Layout.js';
@@ -16,11 +18,17 @@ import { DeleteCaseDialog } from './DeleteCaseDialog.js';
 
 export const CaseCard = memo(function CaseCard({ caseRecord }) {
   const { t } = useTranslation();
+  const maskText = useMaskText();
   const router = useRouter();
   const profile = useRecord('profiles', { id: caseRecord.profileId });
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const { title, formType, receiptNumber, status, updatedAt } = caseRecord;
-  const details = joinDetails([profile?.name, receiptNumber && maskReceiptNumber(receiptNumber)]);
+  const { formType, receiptNumber, referenceNumber, status, updatedAt } = caseRecord;
+  const title = maskText(caseRecord.title);
+  const details = joinDetails([
+    profile && maskText(profile.name),
+    receiptNumber && maskReceiptNumber(receiptNumber),
+    referenceNumber && maskReferenceNumber(referenceNumber),
+  ]);
 
   return (
     <SwipeableCard
@@ -40,8 +48,9 @@ export const CaseCard = memo(function CaseCard({ caseRecord }) {
         <Icon name="chevron-right" tone="muted" />
       </Row>
       <Row wraps>
-        {formType !== '' && <Badge text={formType} tone="accent" />}
+        {formType !== '' && <Badge text={maskText(formType)} tone="accent" />}
         <CaseStatusBadge status={status} />
+        <SampleBadge record={caseRecord} />
         <Text variant="secondary" tone="muted">
           {t('cases.updated', { date: formatCalendarDate(updatedAt) })}
         </Text>

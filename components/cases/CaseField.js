@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useMaskText } from '../../hooks/identifiers/useMaskText.js';
 import { useAllRecords } from '../../hooks/useRecords.js';
 import { sortCases } from '../../lib/cases/caseLists.js';
 import { SelectField } from '../forms/SelectField.js';
@@ -6,11 +7,12 @@ import { SelectField } from '../forms/SelectField.js';
 /** Edits the `caseId` of a form. `isOptional` adds the choice of no case. */
 export function CaseField({ control, isOptional = false }) {
   const { t } = useTranslation();
+  const maskText = useMaskText();
   const cases = sortCases(useAllRecords('cases'));
   const caseOptions = cases.map(({ id, title, formType }) => ({
     value: id,
-    label: title,
-    description: formType,
+    label: maskText(title),
+    description: maskText(formType),
   }));
   const noCaseOptions = isOptional ? [{ value: null, label: t('cases.select.none') }] : [];
 

@@ -2,9 +2,11 @@ import { useRouter } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useMaskText } from '../../hooks/identifiers/useMaskText.js';
 import { maskANumber, maskBirthDate } from '../../lib/identifiers/masking.js';
 import { getRecordRoute } from '../../lib/navigation/recordRoutes.js';
 import { joinDetails } from '../../lib/text/joinDetails.js';
+import { SampleBadge } from '../sample/SampleBadge.js';
 import { Avatar } from '../ui/Avatar.js';
 import { Card } from '../ui/Card.js';
 import { Icon } from '../ui/Icon.js';
@@ -13,7 +15,9 @@ import { Text } from '../ui/Text.js';
 
 export const ProfileCard = memo(function ProfileCard({ profile }) {
   const { t } = useTranslation();
+  const maskText = useMaskText();
   const router = useRouter();
+  const name = maskText(profile.name);
   const details = joinDetails([
     t(`profiles.relations.${profile.relation}`),
     profile.dob && t('profiles.born', { year: maskBirthDate(profile.dob) }),
@@ -23,9 +27,14 @@ export const ProfileCard = memo(function ProfileCard({ profile }) {
   return (
     <Card onPress={() => router.push(getRecordRoute('profiles', profile))}>
       <Row gap="md">
-        <Avatar name={profile.name} />
+        <Avatar name={name} />
         <View style={layoutStyles.fill}>
-          <Text variant="strong">{profile.name}</Text>
+          <Row wraps>
+            <Text variant="strong" style={layoutStyles.shrink}>
+              {name}
+            </Text>
+            <SampleBadge record={profile} />
+          </Row>
           <Text variant="secondary" tone="muted">
             {details}
           </Text>
