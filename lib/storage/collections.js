@@ -1,6 +1,11 @@
 import * as v from 'valibot';
 import { caseSchema } from '../cases/caseSchema.js';
 import { checklistItemSchema } from '../checklists/checklistItemSchema.js';
+import {
+  civicsSettingsSchema,
+  memoryStateSchema,
+  quizResultSchema,
+} from '../civics/civicsSchemas.js';
 import { documentSchema } from '../documents/documentSchema.js';
 import { scanDraftSchema } from '../documents/scanDraftSchema.js';
 import { milestoneSchema } from '../milestones/milestoneSchema.js';
@@ -20,6 +25,9 @@ export const SCHEMA_BY_COLLECTION = {
   notes: noteSchema,
   drafts: v.variant('draftType', [scanDraftSchema, noteDraftSchema]),
   settings: settingsSchema,
+  civicsSettings: civicsSettingsSchema,
+  memoryStates: memoryStateSchema,
+  quizResults: quizResultSchema,
 };
 
 export const COLLECTION_NAMES = Object.keys(SCHEMA_BY_COLLECTION);
