@@ -1,0 +1,5 @@
+import { VariableAnswersForm } from '../../components/civics/VariableAnswersForm.js';
+
+export default function OfficialsRoute() {
+  return <VariableAnswersForm />;
+}

@@ -1,0 +1,5 @@
+import { Quiz } from '../../components/civics/Quiz.js';
+
+export default function QuickQuizRoute() {
+  return <Quiz quizMode="quiz" />;
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { MAX_HEADER_FONT_SCALE } from '../../lib/design/metrics.js';
+import { layoutStyles, Row } from '../ui/Layout.js';
+import { Text } from '../ui/Text.js';
+import { GuardedButton } from './LargeButton.js';
+
+function Prompt({ text }) {
+  return (
+    <Text maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} style={layoutStyles.centeredText}>
+      {text}
+    </Text>
+  );
+}
+
+export function RevealControls({ onReveal }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Prompt text={t('civics.card.answerPrompt')} />
+      <GuardedButton title={t('civics.card.showAnswer')} onPress={onReveal} />
+    </>
+  );
+}
+
+export function MarkControls({ onMark }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Prompt text={t('civics.card.markPrompt')} />
+      <Row>
+        <GuardedButton
+          variant="warning"
+          icon="x"
+          title={t('civics.card.markIncorrect')}
+          style={layoutStyles.fill}
+          onPress={() => onMark(false)}
+        />
+        <GuardedButton
+          variant="success"
+          icon="check"
+          title={t('civics.card.markCorrect')}
+          style={layoutStyles.fill}
+          onPress={() => onMark(true)}
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useCivicsTest } from '../../hooks/civics/useCivicsTest.js';
+import { useUndoableMark } from '../../hooks/civics/useUndoableMark.js';
+import { useGoBack } from '../../hooks/useGoBack.js';
+import { saveMark } from '../../lib/civics/markOperations.js';
+import { Button } from '../ui/Button.js';
+import { EmptyView } from '../ui/EmptyView.js';
+import { Row } from '../ui/Layout.js';
+import { ScrollScreen } from '../ui/ScrollScreen.js';
+import { StackHeader } from '../ui/StackHeader.js';
+import { GuardedButton } from './LargeButton.js';
+import { QuestionScreen } from './QuestionScreen.js';
+import { UndoMarkButton } from './UndoMarkButton.js';
+
+function DeckEndScreen({ header }) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  return (
+    <ScrollScreen
+      header={header}
+      footer={<GuardedButton title={t('civics.study.backToList')} onPress={goBack} />}
+    >
+      <EmptyView
+        icon="check-circle"
+        title={t('civics.study.endTitle')}
+        message={t('civics.study.endMessage')}
+      />
+    </ScrollScreen>
+  );
+}
+
+function PagingButtons({ index, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Row wraps>
+      <Button
+        variant="secondary"
+        title={t('civics.study.previous')}
+        isDisabled={index === 0}
+        style={styles.button}
+        onPress={() => onChange(index - 1)}
+      />
+      <Button
+        variant="secondary"
+        title={t('civics.study.next')}
+        style={styles.button}
+        onPress={() => onChange(index + 1)}
+      />
+    </Row>
+  );
+}
+
+/** Pages through `questions` from `initialIndex`. Marking a question is optional. */
+export function StudyDeck({ questions, initialIndex }) {
+  const { t } = useTranslation();
+  const { testVersion } = useCivicsTest();
+  const { commitMark, undoMark, canUndo, wasUndone } = useUndoableMark();
+  const [index, setIndex] = useState(initialIndex);
+  const [markedIndex, setMarkedIndex] = useState(null);
+  const isAtEnd = index >= questions.length;
+
+  async function markAnswer(isCorrect) {
+    if (await commitMark(saveMark, { testVersion, questionId: questions[index].id, isCorrect })) {
+      setMarkedIndex(index);
+      setIndex(index + 1);
+    }
+  }
+
+  async function undoLastMark() {
+    if (await undoMark()) {
+      setIndex(markedIndex);
+    }
+  }
+
+  const position = t('civics.card.position', { position: index + 1, total: questions.length });
+  const header = (
+    <StackHeader title={t('civics.modes.study')} subtitle={isAtEnd ? undefined : position}>
+      {canUndo && <UndoMarkButton onPress={undoLastMark} />}
+    </StackHeader>
+  );
+
+  if (isAtEnd) {
+    return <DeckEndScreen header={header} />;
+  }
+  return (
+    <QuestionScreen
+      key={index}
+      header={header}
+      question={questions[index]}
+      isInitiallyRevealed={wasUndone && index === markedIndex}
+      onMark={markAnswer}
+    >
+      <PagingButtons index={index} onChange={setIndex} />
+    </QuestionScreen>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%' } });
