@@ -6,6 +6,8 @@ import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 
 const CREATE_OPTIONS = { intermediates: true, idempotent: true };
+// The cache subdirectories in which Expo's libraries leave their results.
+const LIBRARY_CACHE_NAMES = ['ImagePicker', 'ImageManipulator', 'DocumentPicker', 'Print'];
 
 function getStorageDirectory() {
   return new Directory(Paths.document, 'casefold');
@@ -13,6 +15,20 @@ function getStorageDirectory() {
 
 function getStoredFile(path) {
   return new File(getStorageDirectory(), path);
+}
+
+function getTemporaryDirectory() {
+  return new Directory(Paths.cache, 'Casefold');
+}
+
+function listEntries(directory) {
+  return directory.exists ? directory.list() : [];
+}
+
+/** iOS copies each picked document into `tmp/<bundle identifier>-Inbox` and never deletes it. */
+function listInboxDirectories() {
+  const systemDirectory = new Directory(Paths.document.parentDirectory, 'tmp');
+  return listEntries(systemDirectory).filter((entry) => entry.name.endsWith('-Inbox'));
 }
 
 function listRelativePaths(directory) {
@@ -24,9 +40,27 @@ function listRelativePaths(directory) {
   });
 }
 
-function deleteIfExists(file) {
-  if (file.exists) {
-    file.delete();
+function deleteIfExists(entry) {
+  if (entry.exists) {
+    entry.delete();
+  }
+}
+
+async function deleteLibraryCaches() {
+  LIBRARY_CACHE_NAMES.forEach((name) => deleteIfExists(new Directory(Paths.cache, name)));
+  if (Platform.OS === 'ios') {
+    listInboxDirectories().flatMap(listEntries).forEach(deleteIfExists);
+  }
+}
+
+/** A failed write leaves no partial file. */
+function createFile(file, content) {
+  try {
+    file.create({ intermediates: true });
+    file.write(content);
+  } catch (error) {
+    deleteIfExists(file);
+    throw error;
   }
 }
 
@@ -53,9 +87,8 @@ export const files = {
 
   /** `content` is text or bytes. `File.write` is not atomic, so the complete file is moved in. */
   async writeFile(path, content) {
-    const temporaryFile = new File(Paths.cache, 'Casefold', randomUUID());
-    temporaryFile.create({ intermediates: true });
-    temporaryFile.write(content);
+    const temporaryFile = new File(getTemporaryDirectory(), randomUUID());
+    createFile(temporaryFile, content);
     moveFile(temporaryFile, getStoredFile(path));
   },
 
@@ -84,13 +117,28 @@ export const files = {
 
   /** Writes a cache file named `fileName` in a new directory and returns its URI. */
   async writeTemporaryFile(fileName, bytes) {
-    const file = new File(Paths.cache, 'Casefold', randomUUID(), fileName);
-    file.create({ intermediates: true });
-    file.write(bytes);
+    const file = new File(getTemporaryDirectory(), randomUUID(), fileName);
+    createFile(file, bytes);
     return file.uri;
   },
 
   deleteTemporaryFile: async (uri) => deleteIfExists(new File(uri)),
+
+  /** Deletes the results of `writeTemporaryFile` that are more than `ageMs` old. */
+  async deleteTemporaryFilesOlderThan(ageMs) {
+    listEntries(getTemporaryDirectory())
+      .filter((entry) => Date.now() - entry.info().modificationTime > ageMs)
+      .forEach(deleteIfExists);
+  },
+
+  /** Deletes the copies that the pickers, image processing and printing have left. */
+  deleteLibraryCaches,
+
+  /** Deletes every temporary and cached copy of a user's file, whatever its age. */
+  async deleteAllTemporaryFiles() {
+    deleteIfExists(getTemporaryDirectory());
+    await deleteLibraryCaches();
+  },
 
   getFreeBytes: async () => Paths.availableDiskSpace,
 };

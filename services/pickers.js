@@ -1,22 +1,49 @@
 // Each picker returns an array of temporary files `{ uri, name }`, empty if the user cancels.
-// `name` can be null.
+// `name` is null for a photo, whose file name is machine-generated.
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import { Platform } from 'react-native';
 
+function listPhotos(result) {
+  return (result?.assets ?? []).map(({ uri }) => ({ uri, name: null }));
+}
+
 export const pickers = {
+  /** Prompts if the system still allows it, and returns whether the camera can be used. */
+  async requestCameraPermission() {
+    const { granted } = await requestCameraPermissionsAsync();
+    return granted;
+  },
+
+  takePhoto: async () => listPhotos(await launchCameraAsync({ mediaTypes: ['images'] })),
+
   async pickPhotos() {
-    const { assets } = await launchImageLibraryAsync({
+    const result = await launchImageLibraryAsync({
       mediaTypes: ['images'],
       allowsMultipleSelection: true,
       orderedSelection: true,
     });
-    return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? null }));
+    return listPhotos(result);
+  },
+
+  /** Returns, once, the photos of a picker behind which Android destroyed the activity. */
+  async takePendingPhotos() {
+    const result = await getPendingResultAsync();
+    if (result?.code) {
+      throw new Error(`Pending picker result failed with code=${result.code}`);
+    }
+    return listPhotos(result);
   },
 
   async pickFiles() {
     const { assets } = await getDocumentAsync({
-      type: ['application/pdf', 'image/*'],
+      // An Android provider lists a file of unknown type as application/octet-stream.
+      type: ['application/pdf', 'image/*', 'application/octet-stream'],
       // Without a copy, Android returns a content:// URI that cannot be moved. iOS always copies.
       copyToCacheDirectory: Platform.OS === 'android',
     });

@@ -1,13 +1,44 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDocumentImport } from '../../hooks/documents/useDocumentImport.js';
-import { ActionSheet } from '../ui/ActionSheet.js';
+import { useCapture } from '../../hooks/scans/useCapture.js';
+import { useRecordId } from '../../hooks/useRecordId.js';
+import { createDraft } from '../../lib/scans/scanDrafts.js';
+import { ProgressDialog } from './ProgressDialog.js';
+import { SourceSheet } from './SourceSheet.js';
 
-export function AddDocumentSheet({ caseId = null, profileId = null, onClose }) {
+/**
+ * Captures the first content of a new document, then opens its draft. With `checklistItemId`,
+ * saving the document also completes that item of the case `caseId`.
+ */
+export function AddDocumentSheet({ caseId, profileId, checklistItemId, onClose }) {
   const { t } = useTranslation();
-  const { importPhotos, importFile } = useDocumentImport({ caseId, profileId });
-  const actions = [
-    { icon: 'image', title: t('documents.sources.photos'), onPress: importPhotos },
-    { icon: 'file', title: t('documents.sources.file'), onPress: importFile },
-  ];
-  return <ActionSheet title={t('documents.add')} actions={actions} onClose={onClose} />;
+  const router = useRouter();
+  const id = useRecordId();
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
+
+  function closeAndOpenDraft(draft) {
+    onClose?.();
+    if (draft) {
+      router.push(`/scans/${id}`);
+    }
+  }
+
+  const { progress, captureFrom } = useCapture({
+    draft: createDraft({ id, caseId, profileId, checklistItemId }),
+    onCameraDenied: () => setIsCameraDenied(true),
+    onEnd: closeAndOpenDraft,
+  });
+
+  if (progress) {
+    return <ProgressDialog {...progress} />;
+  }
+  return (
+    <SourceSheet
+      title={t('documents.add')}
+      isCameraDenied={isCameraDenied}
+      onSelect={captureFrom}
+      onClose={() => onClose?.()}
+    />
+  );
 }

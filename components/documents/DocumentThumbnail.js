@@ -1,28 +1,21 @@
 import { makeStyles } from '@rneui/themed';
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import { BORDER_WIDTH, CORNER_RADIUS } from '../../lib/design/metrics.js';
-import { useServices } from '../../providers/ServicesContext.js';
+import { BORDER_WIDTH, CORNER_RADIUS, SPACE } from '../../lib/design/metrics.js';
 import { Icon } from '../ui/Icon.js';
+import { StoredImage } from './StoredImage.js';
 
-/** The first page of an image document, or an icon for a PDF. `style` sets the size. */
-export function DocumentThumbnail({ documentRecord, style }) {
+/** The first page of a scan, or an icon above `children` for a PDF. `style` sets the size. */
+export function DocumentThumbnail({ documentRecord, style, children }) {
   const styles = useStyles();
-  const { files } = useServices();
   const { thumbnailPath } = documentRecord;
 
-  // A disk cache would keep a copy of the image after the document is deleted.
+  // The image covers the icon, which therefore also stands in for a missing thumbnail.
   return (
     <View style={[styles.frame, style]}>
-      {thumbnailPath ? (
-        <Image
-          source={{ uri: files.getUri(thumbnailPath) }}
-          cachePolicy="memory"
-          contentPosition="top"
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
-        <Icon name="file-text" size="large" tone="accent" />
+      <Icon name="file-text" size="large" tone="accent" />
+      {children}
+      {thumbnailPath && (
+        <StoredImage path={thumbnailPath} contentPosition="top" style={StyleSheet.absoluteFill} />
       )}
     </View>
   );
@@ -32,6 +25,7 @@ const useStyles = makeStyles(({ colors }) => ({
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
+    gap: SPACE.xs,
     overflow: 'hidden',
     borderWidth: BORDER_WIDTH,
     borderColor: colors.border,

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../hooks/useRecords.js';
-import { EmptyRow } from '../ui/EmptyRow.js';
-import { Section } from '../ui/Section.js';
+import { CaseSection } from '../cases/CaseSection.js';
 import { AddDocumentButton } from './AddDocumentButton.js';
 import { DocumentGrid } from './DocumentGrid.js';
 
@@ -10,16 +9,15 @@ export function ProfileDocumentsSection({ profileId }) {
   const documents = useRecords('documents').filter((record) => record.profileId === profileId);
 
   return (
-    <Section
+    <CaseSection
       title={t('documents.title')}
       count={documents.length}
-      action={<AddDocumentButton profileId={profileId} />}
+      emptyIcon="file-text"
+      emptyMessage={t('documents.empty.profileMessage')}
+      listRoute={`/documents?profileId=${profileId}`}
+      addButton={<AddDocumentButton profileId={profileId} />}
     >
-      {documents.length === 0 ? (
-        <EmptyRow icon="file-text" message={t('documents.empty.profileMessage')} />
-      ) : (
-        <DocumentGrid documents={documents} />
-      )}
-    </Section>
+      <DocumentGrid documents={documents} rowCount={3} />
+    </CaseSection>
   );
 }

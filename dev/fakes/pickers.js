@@ -1,24 +1,44 @@
 export function createFakePickers(files) {
   const queuedSelections = [];
+  let pendingSelection = [];
+  let isCameraAllowed = true;
 
-  // With no queued selection, the user cancels.
-  function pickNextSelection() {
-    const selection = queuedSelections.shift() ?? [];
-    return Promise.all(
-      selection.map(async ({ name, bytes }) => ({
-        name,
-        uri: await files.writeTemporaryFile('picked', bytes),
-      })),
-    );
+  function writeSelection(selection) {
+    return selection.map(({ name = null, bytes }) => ({
+      name,
+      uri: files.writeLibraryCacheFile(bytes),
+    }));
   }
 
+  // With no queued selection, the user cancels.
+  const pickFiles = async () => writeSelection(queuedSelections.shift() ?? []);
+  const pickPhotos = async () => (await pickFiles()).map(({ uri }) => ({ uri, name: null }));
+
   return {
-    pickPhotos: pickNextSelection,
-    pickFiles: pickNextSelection,
+    pickFiles,
+    pickPhotos,
+    requestCameraPermission: async () => isCameraAllowed,
+    takePendingPhotos: async () => pendingSelection.splice(0),
+
+    async takePhoto() {
+      if (!isCameraAllowed) {
+        throw new Error('takePhoto failed: isCameraAllowed=false');
+      }
+      return pickPhotos();
+    },
 
     /** Sets the files, each `{ name, bytes }`, that the next picker returns. */
     queueSelection(selection) {
       queuedSelections.push(selection);
+    },
+
+    /** Sets the photos that Android holds for a process that was killed behind a picker. */
+    setPendingSelection(selection) {
+      pendingSelection = writeSelection(selection);
+    },
+
+    setCameraAllowed(value) {
+      isCameraAllowed = value;
     },
   };
 }

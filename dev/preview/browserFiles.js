@@ -12,9 +12,14 @@ export function createBrowserFiles(query) {
   const isDiskFull = query.get('disk') === 'full';
   const blobStore = createStore('casefold', 'files');
   const uriByPath = new Map();
-  const fileNameByUri = new Map();
+  const temporaryFileByUri = new Map();
 
   const getUri = (path) => uriByPath.get(path) ?? `missing:${path}`;
+
+  function revokeUri(uri) {
+    URL.revokeObjectURL(uri);
+    temporaryFileByUri.delete(uri);
+  }
 
   async function storeBlob(path, blob) {
     if (isDiskFull || uriByPath.has(path)) {
@@ -26,13 +31,16 @@ export function createBrowserFiles(query) {
 
   return {
     getUri,
-    getTemporaryFileName: (uri) => fileNameByUri.get(uri),
+    getTemporaryFileName: (uri) => temporaryFileByUri.get(uri).fileName,
     listPaths: async () => [...uriByPath.keys()],
     readText: async (path) => (await fetchBlob(getUri(path))).text(),
     writeFile: (path, content) => storeBlob(path, new Blob([content])),
     getSize: async (uri) => (uri.startsWith('blob:') ? (await fetchBlob(uri)).size : null),
     readBytes: async (uri) => new Uint8Array(await (await fetchBlob(uri)).arrayBuffer()),
-    deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
+    deleteTemporaryFile: async (uri) => revokeUri(uri),
+    deleteAllTemporaryFiles: async () => [...temporaryFileByUri.keys()].forEach(revokeUri),
+    // In a browser the libraries return blob URLs and write no cache.
+    deleteLibraryCaches: async () => undefined,
     getFreeBytes: async () => (isDiskFull ? 0 : FREE_BYTES),
 
     async prepareStorage() {
@@ -60,8 +68,16 @@ export function createBrowserFiles(query) {
 
     async writeTemporaryFile(fileName, bytes) {
       const uri = URL.createObjectURL(new Blob([bytes]));
-      fileNameByUri.set(uri, fileName);
+      temporaryFileByUri.set(uri, { fileName, writeTimeMs: Date.now() });
       return uri;
+    },
+
+    async deleteTemporaryFilesOlderThan(ageMs) {
+      for (const [uri, { writeTimeMs }] of temporaryFileByUri) {
+        if (Date.now() - writeTimeMs > ageMs) {
+          revokeUri(uri);
+        }
+      }
     },
   };
 }

@@ -1,6 +1,7 @@
 import { pickers } from '../../services/pickers.js';
 
-/** The device adapter runs in a browser, where each picker opens the file dialog. */
-export function createBrowserPickers() {
-  return pickers;
+/** In a browser each picker opens the file dialog. `?camera=denied` refuses the permission. */
+export function createBrowserPickers(query) {
+  const isCameraAllowed = query.get('camera') !== 'denied';
+  return { ...pickers, requestCameraPermission: async () => isCameraAllowed };
 }

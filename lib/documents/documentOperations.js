@@ -1,22 +1,42 @@
 import { putDatedRecord, removeDatedRecord } from '../reminders/linkedReminders.js';
-import { selectRecord } from '../storage/selectors.js';
+import { removeRecord, replaceRecord } from '../storage/changeSet.js';
+import { requireRecord, selectRecord } from '../storage/selectors.js';
 import { unlinkDocuments } from './documentLinks.js';
+
+/** A document takes `isSample` from its case whenever it gets a new owner. */
+function resolveIsSample(state, previousRecord, { caseId, profileId }) {
+  const hasSameOwner = previousRecord?.caseId === caseId && previousRecord?.profileId === profileId;
+  if (previousRecord && hasSameOwner) {
+    return previousRecord.isSample;
+  }
+  return Boolean(caseId) && requireRecord(state, 'cases', { id: caseId }).isSample;
+}
+
+/** Keeps unsaved page edits in the case of their document, so that they are deleted with it. */
+function moveEditDraft(state, previousRecord, { caseId }) {
+  const draft = previousRecord && selectRecord(state, 'drafts', previousRecord);
+  const hasMoved = draft !== undefined && draft.caseId !== caseId;
+  return hasMoved ? replaceRecord('drafts', draft, { ...draft, caseId }) : [];
+}
 
 /** Creates or updates a document whose files are stored. `values.caseId` moves it from `caseId`. */
 export function saveDocument(state, { id, caseId, values }, context) {
   const { notificationOffsetDays, ...fields } = values;
   const previousRecord = selectRecord(state, 'documents', { id, caseId });
   const record = { id, caseId, createdAt: context.timestamp, ...previousRecord, ...fields };
-  return putDatedRecord(
-    state,
-    { type: 'document', previousRecord, record, notificationOffsetDays },
-    context,
-  );
+  record.isSample = fields.isSample ?? resolveIsSample(state, previousRecord, record);
+  const datedRecord = { type: 'document', previousRecord, record, notificationOffsetDays };
+  return [
+    ...putDatedRecord(state, datedRecord, context),
+    ...moveEditDraft(state, previousRecord, record),
+  ];
 }
 
 export function deleteDocument(state, reference) {
+  const editDraft = selectRecord(state, 'drafts', reference);
   return [
     ...removeDatedRecord(state, 'document', reference),
     ...unlinkDocuments(state, [reference]),
+    ...(editDraft ? [removeRecord('drafts', editDraft)] : []),
   ];
 }

@@ -8,3 +8,15 @@ export function createDocumentPath(crypto, extension) {
 export function listDocumentPaths({ filePath, thumbnailPath, pagePaths }) {
   return [...new Set([filePath, thumbnailPath, ...pagePaths])].filter((path) => path !== null);
 }
+
+/** Returns the pages of a scan, or the one file of a PDF. */
+export function listContentPaths({ filePath, pagePaths }) {
+  return pagePaths.length > 0 ? pagePaths : [filePath];
+}
+
+export function listDraftPaths({ draftType, pages, pdf }) {
+  if (draftType !== 'scan') {
+    return [];
+  }
+  return pdf ? [pdf.path] : [...new Set(pages.flatMap((page) => [page.sourcePath, page.path]))];
+}

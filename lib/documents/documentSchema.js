@@ -15,7 +15,7 @@ export const DOCUMENT_TYPES = ['notice', 'id', 'certificate', 'photo', 'other'];
 export const JPEG_MIME_TYPE = 'image/jpeg';
 export const PDF_MIME_TYPE = 'application/pdf';
 
-const documentPathSchema = v.pipe(
+export const documentPathSchema = v.pipe(
   v.string(),
   v.regex(new RegExp(`^${DOCUMENT_DIRECTORY}/[A-Za-z0-9-]+\\.(jpg|pdf)$`)),
 );

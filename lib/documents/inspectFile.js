@@ -1,10 +1,20 @@
 import { filetypemime } from 'magic-bytes.js';
 import { UserFacingError } from '../errors/UserFacingError.js';
-import { BYTES_PER_MEGABYTE } from '../storage/storageFormat.js';
-import { PDF_MIME_TYPE } from './documentSchema.js';
+import { MAX_DOCUMENT_BYTES } from './documentSize.js';
 
-const MAX_DOCUMENT_BYTES = 25 * BYTES_PER_MEGABYTE;
-const SIGNATURE_BYTE_COUNT = 100;
+// PDF readers accept the PDF signature anywhere in this many leading bytes.
+const HEADER_BYTE_COUNT = 1024;
+const PDF_SIGNATURE = '%PDF-';
+const IMAGE_MIME_TYPE_PATTERN = /^image\/(jpeg|png|webp|heif|avif|gif|bmp|tiff)$/;
+// Of the HEIF brands, magic-bytes.js knows only heic and mif1. A 10-bit photo has the brand heix.
+const OTHER_HEIF_BRAND_PATTERN = /^.{4}ftyp(hei[xms]|hev[cxms]|msf1)/s;
+
+function isImageHeader(bytes, text) {
+  return (
+    filetypemime(bytes).some((mimeType) => IMAGE_MIME_TYPE_PATTERN.test(mimeType)) ||
+    OTHER_HEIF_BRAND_PATTERN.test(text)
+  );
+}
 
 /**
  * Returns `{ sizeBytes, isPdf }` for a PDF or an image, and throws for any other file. A picker's
@@ -22,12 +32,13 @@ export async function inspectFile(files, uri) {
       messageKey: 'documents.errors.tooLarge',
     });
   }
-  const mimeTypes = filetypemime(await files.readByteRange(uri, 0, SIGNATURE_BYTE_COUNT));
-  const isPdf = mimeTypes.includes(PDF_MIME_TYPE);
-  if (!isPdf && !mimeTypes.some((mimeType) => mimeType.startsWith('image/'))) {
-    throw new UserFacingError(`Unsupported file with mimeTypes=[${mimeTypes}]`, {
+  const headerBytes = await files.readByteRange(uri, 0, HEADER_BYTE_COUNT);
+  const headerText = String.fromCharCode(...headerBytes);
+  const isImage = isImageHeader(headerBytes, headerText);
+  if (!isImage && !headerText.includes(PDF_SIGNATURE)) {
+    throw new UserFacingError('File header has neither a PDF nor an image signature', {
       messageKey: 'documents.errors.unsupported',
     });
   }
-  return { sizeBytes, isPdf };
+  return { sizeBytes, isPdf: !isImage };
 }

@@ -1,11 +1,28 @@
-import sanitizeFileName from 'sanitize-filename';
+import { PDFDocument } from '@cantoo/pdf-lib';
+import { UserFacingError } from '../errors/UserFacingError.js';
+import { appendDocumentPages } from './appendDocumentPages.js';
+import { readStoredFile } from './documentFiles.js';
 import { PDF_MIME_TYPE } from './documentSchema.js';
+import { toPdfFileName } from './fileNames.js';
 
-/** Opens the share sheet with a cache copy of the document's file, named after the document. */
-export async function shareDocument({ files, sharing }, documentRecord) {
-  const extension = documentRecord.mime === PDF_MIME_TYPE ? 'pdf' : 'jpg';
-  const fileName = sanitizeFileName(`${documentRecord.name}.${extension}`, { replacement: '-' });
-  const bytes = await files.readBytes(files.getUri(documentRecord.filePath));
-  const uri = await files.writeTemporaryFile(fileName, bytes);
-  await sharing.shareFile(uri, documentRecord.mime);
+async function createScanPdf(files, documentRecord, onProgress) {
+  const pdf = await PDFDocument.create({ updateMetadata: false });
+  await appendDocumentPages(files, pdf, documentRecord, { onProgress });
+  return pdf.save();
+}
+
+/** Writes `documentRecord` as one temporary PDF for the share sheet, and returns its URI. */
+export async function writeSharedCopy(files, documentRecord, onProgress) {
+  const bytes =
+    documentRecord.mime === PDF_MIME_TYPE
+      ? await readStoredFile(files, documentRecord.filePath)
+      : await createScanPdf(files, documentRecord, onProgress);
+  try {
+    return await files.writeTemporaryFile(toPdfFileName(documentRecord.name), bytes);
+  } catch (cause) {
+    throw new UserFacingError(`Failed to write a shared copy of length=${bytes.length}`, {
+      messageKey: 'documents.errors.shareFailed',
+      cause,
+    });
+  }
 }

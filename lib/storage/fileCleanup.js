@@ -1,8 +1,12 @@
-import { DOCUMENT_DIRECTORY, listDocumentPaths } from '../documents/documentPaths.js';
+import {
+  DOCUMENT_DIRECTORY,
+  listDocumentPaths,
+  listDraftPaths,
+} from '../documents/documentPaths.js';
 import { JOURNAL_DIRECTORY } from './journal.js';
 import { listRecords, selectRecord } from './selectors.js';
 
-const PATH_LISTER_BY_COLLECTION = { documents: listDocumentPaths };
+const PATH_LISTER_BY_COLLECTION = { documents: listDocumentPaths, drafts: listDraftPaths };
 
 function listRecordPaths(collection, record) {
   return record ? PATH_LISTER_BY_COLLECTION[collection](record) : [];

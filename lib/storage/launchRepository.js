@@ -1,10 +1,25 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { recoverInterruptedCapture } from '../scans/capture.js';
 import { deleteOrphanedFiles, deleteReleasedFiles } from './fileCleanup.js';
 
+// An app that receives a shared file can read it long after the share sheet has closed.
+const SHARED_COPY_LIFETIME_MS = millisecondsInHour;
+
 /** Loads the records and keeps the stored files in step with them for the life of the process. */
-export async function launchRepository(repository, { files, logger }) {
+export async function launchRepository(repository, services) {
+  const { appState, files, logger } = services;
+  const deleteExpiredCopies = () =>
+    files.deleteTemporaryFilesOlderThan(SHARED_COPY_LIFETIME_MS).catch(logger.logError);
+
   repository.subscribeToCommits((commit) => deleteReleasedFiles(files, commit));
   await repository.loadRecords();
-  if (repository.statusStore.getState() === 'ready') {
-    await deleteOrphanedFiles(files, repository).catch(logger.logError);
+  if (repository.statusStore.getState() !== 'ready') {
+    return;
   }
+  await deleteOrphanedFiles(files, repository).catch(logger.logError);
+  // The photo of an interrupted capture is in a library's cache, so recovery comes first.
+  await recoverInterruptedCapture(services, repository).catch(logger.logError);
+  await files.deleteLibraryCaches().catch(logger.logError);
+  await deleteExpiredCopies();
+  appState.subscribeToStatus(deleteExpiredCopies);
 }

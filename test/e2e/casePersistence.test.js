@@ -45,15 +45,25 @@ async function addChecklistItems(page) {
   await clickButton(page, 'Back');
 }
 
+async function saveDocumentAs(page, typeLabel) {
+  await page.getByRole('radio', { name: typeLabel, exact: true }).click();
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Dismiss');
+}
+
 async function addDocuments(page) {
   await clickButton(page, 'Add document');
   await chooseFiles(page, /Photo library/, [
     { name: 'Wedding photo.jpg', mimeType: 'image/jpeg', bytes: createJpegBytes() },
   ]);
+  await clickButton(page, 'Continue');
+  await fillTextField(page, 'Name', 'Wedding photo');
+  await saveDocumentAs(page, 'Photo');
   await clickButton(page, 'Add document');
   await chooseFiles(page, /^File/, [
     { name: 'Tax return.pdf', mimeType: 'application/pdf', bytes: await createPdfBytes() },
   ]);
+  await saveDocumentAs(page, 'Other');
 }
 
 async function addReminder(page) {

@@ -1,0 +1,27 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { RecordGuard } from '../../components/navigation/RecordGuard.js';
+import { NoticeSavedScreen } from '../../components/scans/NoticeSavedScreen.js';
+import { ScanFlow } from '../../components/scans/ScanFlow.js';
+import { useRecordById } from '../../hooks/useRecords.js';
+import { selectReviewableDraft, shouldOfferMilestone } from '../../lib/scans/scanDrafts.js';
+import { useRecordsSelector } from '../../providers/RecordsProvider.js';
+
+export default function ScanRoute() {
+  const { draftId } = useLocalSearchParams();
+  const draft = useRecordsSelector((state) => selectReviewableDraft(state, draftId));
+  const documentRecord = useRecordById('documents', draftId);
+  // Saving replaces the draft with a document of the same id.
+  const [newDraft] = useState(documentRecord ? undefined : draft);
+  const isNewNotice = newDraft && documentRecord && shouldOfferMilestone(newDraft, documentRecord);
+
+  return (
+    <RecordGuard record={isNewNotice ? documentRecord : draft}>
+      {isNewNotice ? (
+        <NoticeSavedScreen documentRecord={documentRecord} />
+      ) : (
+        <ScanFlow draft={draft} savedDocument={documentRecord} />
+      )}
+    </RecordGuard>
+  );
+}

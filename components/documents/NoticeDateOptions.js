@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../ui/ListGroup.js';
+import { ListRow } from '../ui/ListRow.js';
+
+const ICON_BY_MILESTONE_TYPE = { appointment: 'calendar', interview: 'users', deadline: 'clock' };
+
+/** `onSelect(route)` receives the route of a new milestone that links to `documentRecord`. */
+export function NoticeDateOptions({ documentRecord, onSelect }) {
+  const { t } = useTranslation();
+  const { id, caseId } = documentRecord;
+  return (
+    <ListGroup>
+      {Object.entries(ICON_BY_MILESTONE_TYPE).map(([type, icon]) => (
+        <ListRow
+          key={type}
+          icon={icon}
+          title={t(`documents.noticeDates.types.${type}`)}
+          onPress={() => onSelect(`/cases/${caseId}/milestones/new?type=${type}&documentId=${id}`)}
+        />
+      ))}
+    </ListGroup>
+  );
+}

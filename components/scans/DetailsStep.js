@@ -1,0 +1,44 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useSaveDraft } from '../../hooks/scans/useSaveDraft.js';
+import { useToast } from '../../hooks/useToast.js';
+import { getRecordRoute } from '../../lib/navigation/recordRoutes.js';
+import { shouldOfferMilestone } from '../../lib/scans/scanDrafts.js';
+import { joinDetails } from '../../lib/text/joinDetails.js';
+import { DocumentFields } from '../documents/DocumentFields.js';
+import { SubmitButton } from '../forms/SubmitButton.js';
+import { ScrollScreen } from '../ui/ScrollScreen.js';
+import { StackHeader } from '../ui/StackHeader.js';
+
+/** Saves `draft` as a new document with the details in `form`. */
+export function DetailsStep({ draft, form }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const showToast = useToast();
+  const saveAsDocument = useSaveDraft(draft);
+  const pageCount = draft.pdf ? draft.pdf.pageCount : draft.pages.length;
+  const subtitle = joinDetails([
+    draft.pdf && t('documents.pdf'),
+    pageCount === null ? t('documents.locked') : t('documents.pageCount', { count: pageCount }),
+  ]);
+
+  async function saveAndConfirm(details) {
+    await saveAsDocument(details);
+    if (!shouldOfferMilestone(draft, details)) {
+      const openDocument = () => router.navigate(getRecordRoute('documents', draft));
+      showToast({
+        message: t('documents.saved.message'),
+        action: { title: t('documents.saved.view'), onPress: openDocument },
+      });
+    }
+  }
+
+  return (
+    <ScrollScreen
+      header={<StackHeader title={t('documents.new')} subtitle={subtitle} />}
+      footer={<SubmitButton form={form} onSubmit={saveAndConfirm} />}
+    >
+      <DocumentFields form={form} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import sumBy from 'lodash/sumBy.js';
+import {
+  listExistingFiles,
+  runWithFileRollback,
+  storePageImage,
+  storeThumbnail,
+} from '../documents/documentFiles.js';
+import { JPEG_MIME_TYPE, PDF_MIME_TYPE } from '../documents/documentSchema.js';
+import { UserFacingError } from '../errors/UserFacingError.js';
+import { createDraft, createPage } from './scanDrafts.js';
+import { convertDraftToDocument, ensureDraft, replacePage } from './scanOperations.js';
+
+/** Stores a draft that shares the files of a saved scan. An earlier unfinished edit is kept. */
+export async function openScanAsDraft({ crypto, files }, repository, documentRecord) {
+  const { id, caseId, profileId, isSample } = documentRecord;
+  const existingFiles = await listExistingFiles(files, documentRecord);
+  if (existingFiles.length === 0) {
+    throw new UserFacingError(`Document with id=${id} has no page files`, {
+      messageKey: 'documents.errors.fileMissing',
+    });
+  }
+  const pages = existingFiles.map((file) => createPage(crypto.createId(), file));
+  await repository.commit(ensureDraft, createDraft({ id, caseId, profileId, isSample, pages }));
+}
+
+/** Renders `page` again from its source image, with `transform` as `{ rotation, cropRect }`. */
+export function transformPage(services, repository, { draft, page, transform }) {
+  const sourceUri = services.files.getUri(page.sourcePath);
+  return runWithFileRollback(services.files, async (trackFile) => {
+    const file = trackFile(await storePageImage(services, sourceUri, transform));
+    await repository.commit(replacePage, { ...draft, page: { ...page, ...transform, ...file } });
+  });
+}
+
+function getPdfFields({ path, sizeBytes, pageCount }) {
+  return {
+    mime: PDF_MIME_TYPE,
+    filePath: path,
+    pagePaths: [],
+    thumbnailPath: null,
+    pages: pageCount,
+    sizeBytes,
+  };
+}
+
+function getScanFields(pages, thumbnail) {
+  return {
+    mime: JPEG_MIME_TYPE,
+    filePath: pages[0].path,
+    pagePaths: pages.map((page) => page.path),
+    thumbnailPath: thumbnail.path,
+    pages: pages.length,
+    sizeBytes: sumBy(pages, 'sizeBytes'),
+  };
+}
+
+/** Saves `draft` as a document. `details` are form values, omitted for an edit of a saved scan. */
+export function saveDraft(services, repository, { draft, details }) {
+  const { id, caseId, pages, pdf } = draft;
+  return runWithFileRollback(services.files, async (trackFile) => {
+    const fileFields = pdf
+      ? getPdfFields(pdf)
+      : getScanFields(pages, trackFile(await storeThumbnail(services, pages[0].path)));
+    const values = { ...details, ...fileFields };
+    await repository.commit(convertDraftToDocument, { id, caseId, values });
+  });
+}
