@@ -6,10 +6,10 @@ import { maskANumberDigits } from './valueMasks.js';
 const MASKED_SSN = '***-**-****';
 
 const GAP = String.raw`[\s._-]*`;
-const LABEL_GAP = String.raw`[\s._#:-]*`;
+const LABEL_GAP = String.raw`[\s._#:=/-]*`;
 const SHORT_GAP = String.raw`[ \t._-]{1,3}`;
 
-const A_NUMBER_NAME = '(?<![a-z])(?:a|uscis|alien|registration)';
+const A_NUMBER_NAME = '(?<![a-z])(?:a|uscisa?|alien|registration)';
 const A_NUMBER_LABEL = `${A_NUMBER_NAME}${GAP}(?:#|number|num|no)${LABEL_GAP}(?:is ${LABEL_GAP})?`;
 // The usual groups come first, so that the match in "A12345678 2 copies" ends before the "2".
 const A_NUMBER_DIGITS = String.raw`(?:\d{2,3}${GAP}\d{3}${GAP}\d{3}|\d(?:${GAP}\d){7,8})(?!\d)`;
@@ -39,15 +39,15 @@ const SSN_PATTERNS = [
 
 const A_NUMBER_PATTERNS = [
   // "A12345678", "A# 123 456 789", "USCIS No. 123.456.789"
-  `(${A_NUMBER_LABEL}|(?<![a-z])a)(?:${A_NUMBER_DIGITS}|${OLD_A_NUMBER_DIGITS})`,
+  `(${A_NUMBER_LABEL}a?|(?<![a-z])a)(?:${A_NUMBER_DIGITS}|${OLD_A_NUMBER_DIGITS})`,
   // "a 12-345-678", but not "a 2025-2026 lease" or "I-864A 1040 1099"
   String.raw`(${A_NUMBER_NAME}(?<!\da)${LABEL_GAP})(?!${OTHER_VALUE})${A_NUMBER_DIGITS}`,
-  // "123456789"
-  String.raw`${NUMBER_START}\d{9}(?!\d)`,
+  // "123456789", but not the postal tracking number "EJ123456789US"
+  String.raw`${NUMBER_START}\d{9}(?!\d|us\b)`,
   // "123-456-789"
   String.raw`${FIRST_GROUP}(?:(?:[._-]\d{3}){2}|(?: \d{3}){2})(?!\d)`,
   // "123 456-789", but not the first nine digits of "Suite 100 800-375-5283"
-  String.raw`${FIRST_GROUP}(?<!\d${SHORT_GAP}\d{3})(?:(?:${SHORT_GAP})?\d{3}){2}(?![._-]?\d)`,
+  String.raw`${FIRST_GROUP}(?<!\d${SHORT_GAP}\d{3})(?!\d{6})(?:(?:${SHORT_GAP})?\d{3}){2}(?![._-]?\d)`,
 ];
 
 export const PERSONAL_NUMBER_RULES = [

@@ -14,6 +14,7 @@ const MASKED_TEXT_BY_TEXT = {
   ＥＡＣ１２３４５６７８９０: 'EAC******7890',
   'abc 123-456-7890': 'ABC******7890',
   xyz2025550123: 'XYZ******0123',
+  'XYZ 219-001-2345': 'XYZ******2345',
   'CDJ 2027123456': 'CDJ******3456',
   'scan_EAC1234567890_2.pdf': 'scan_EAC******7890_2.pdf',
   noticeeac1234567890copy: 'noticeEAC******7890copy',
@@ -28,6 +29,8 @@ const MASKED_TEXT_BY_TEXT = {
   'A# 12345-6789': 'A# ******789',
   'A-Number: A123456789': 'A-Number: A******789',
   'Her A number is 12345678': 'Her A number is *****678',
+  ANumberA12345678: 'ANumberA*****678',
+  'A-number = 12345678': 'A-number = *****678',
   'A No. 123.456.789': 'A No. ******789',
   'USCIS# 123-456-789': 'USCIS# ******789',
   Ａ１２３４５６７８９: 'Ａ******789',
@@ -55,6 +58,8 @@ const UNCHANGED_TEXTS_BY_TYPE = {
     'FAX 2025550123',
     'Ana 202-555-0123',
     'Franklin 202-555-0123',
+    'IRS 8008291040',
+    'mom 5512345678',
     'NVC 603-334-0700',
     'USCIS 800-375-5283',
     'USCIS number 1-800-375-5283',
@@ -66,6 +71,8 @@ const UNCHANGED_TEXTS_BY_TYPE = {
   ],
   date: [
     'due 2027-03-04 10:00',
+    'NBC 2027-03-04 10:00',
+    'MSC 03-04-2027 10 am',
     'a 03-04-2027 appointment',
     'USCIS 2027-03-04 9:00',
     'USCIS 03-04-27 10:30',
@@ -76,7 +83,13 @@ const UNCHANGED_TEXTS_BY_TYPE = {
   ],
   amount: ['$1,440.00', '$123456789', '123,456,789', 'a 125000.00 bond'],
   'form number': ['I-485', 'I-130 485 765', 'I-797_03_2027.pdf', 'I-864A 1040 1099'],
-  number: ['a 10-digit code', '20529-0001', 'Suite A 20529-0001', '9400 1000 0000 0000 0000 00'],
+  number: [
+    'a 10-digit code',
+    '20529-0001',
+    'Suite A 20529-0001',
+    'EJ123456789US',
+    '9400 1000 0000 0000 0000 00',
+  ],
 };
 
 for (const [type, texts] of Object.entries(UNCHANGED_TEXTS_BY_TYPE)) {
