@@ -50,11 +50,13 @@ export function NoteList({ caseRecord }) {
         </Column>
       }
       ListEmptyComponent={
-        <EmptyView
-          icon="edit-3"
-          title={t('notes.empty.title')}
-          message={t('notes.empty.message')}
-        />
+        summary === '' && !draft ? (
+          <EmptyView
+            icon="edit-3"
+            title={t('notes.empty.title')}
+            message={t('notes.empty.message')}
+          />
+        ) : null
       }
     />
   );

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 import { useSearchResults } from '../../hooks/search/useSearchResults.js';
@@ -44,6 +44,7 @@ function SearchEmptyView({ hasQuery }) {
 }
 
 export function SearchScreen() {
+  const listRef = useRef(null);
   const [query, setQuery] = useState('');
   const [expandedCollections, setExpandedCollections] = useState([]);
   const deferredQuery = useDeferredValue(query);
@@ -60,10 +61,12 @@ export function SearchScreen() {
   function changeQuery(text) {
     setQuery(text);
     setExpandedCollections([]);
+    listRef.current.getScrollResponder()?.scrollTo({ y: 0, animated: false });
   }
 
   return (
     <ListScreen
+      ref={listRef}
       ListComponent={SectionList}
       header={<SearchHeader query={query} onChangeQuery={changeQuery} />}
       sections={sections}

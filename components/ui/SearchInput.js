@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SPACE } from '../../lib/design/metrics.js';
+import { MIN_TOUCH_SIZE, SPACE } from '../../lib/design/metrics.js';
 import { Icon } from './Icon.js';
 import { RoundButton } from './RoundButton.js';
 import { TextInput } from './TextInput.js';
@@ -25,12 +25,19 @@ export function SearchInput({ label, value, onChangeText, ...inputProps }) {
       autoCorrect={false}
       returnKeyType="search"
       leftIcon={<Icon name="search" tone="muted" />}
-      leftIconContainerStyle={styles.icon}
+      leftIconContainerStyle={styles.searchIcon}
       rightIcon={value === '' ? undefined : clearButton}
+      rightIconContainerStyle={styles.clearButton}
+      style={styles.input}
       onChangeText={onChangeText}
       {...inputProps}
     />
   );
 }
 
-const styles = StyleSheet.create({ icon: { paddingLeft: SPACE.md, paddingRight: 0 } });
+// The input spans the whole control, so that a tap on the search icon focuses it too.
+const styles = StyleSheet.create({
+  input: { paddingHorizontal: MIN_TOUCH_SIZE },
+  searchIcon: { position: 'absolute', left: SPACE.md, pointerEvents: 'none' },
+  clearButton: { position: 'absolute', right: 0, height: MIN_TOUCH_SIZE, paddingRight: 0 },
+});

@@ -40,6 +40,11 @@ test.each([
   ['Green card', '/cases/case-1', {}],
   ['Ana Silva', '/profiles/profile-1', { profiles: [buildProfile()] }],
   ['Biometrics', '/cases/case-1/milestones/milestone-1', { milestones: [buildMilestone()] }],
+  [
+    'Birth certificate',
+    '/cases/case-1/checklist/item-1',
+    { checklistItems: [buildChecklistItem()] },
+  ],
   ['contact center', '/cases/case-1/notes/note-1', { notes: [buildNote()] }],
   ['Receipt notice', '/documents/document-1', { documents: [buildDocument()] }],
   ['Check the mail', '/reminders/reminder-1', { reminders: [buildReminder()] }],
