@@ -2,6 +2,7 @@ import { useTheme } from '@rneui/themed';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { LaunchGate } from '../components/launch/LaunchGate.js';
+import { NotificationTapHandler } from '../components/reminders/NotificationTapHandler.js';
 import { OverlayHost } from '../components/ui/OverlayHost.js';
 
 export { RenderErrorScreen as ErrorBoundary } from '../components/launch/RenderErrorScreen.js';
@@ -18,6 +19,7 @@ export default function RootLayout() {
       <StatusBar style={theme.mode === 'dark' ? 'light' : 'dark'} />
       <LaunchGate>
         <Stack screenOptions={{ headerShown: false, contentStyle }} />
+        <NotificationTapHandler />
       </LaunchGate>
     </OverlayHost>
   );

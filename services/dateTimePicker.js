@@ -4,13 +4,12 @@ import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 import {
   joinDateTime,
+  MAX_PICKER_DATE,
+  MIN_PICKER_DATE,
   splitDateTime,
   toLocalDateTime,
   toReferenceInstant,
 } from '../lib/dates/calendarDates.js';
-
-// Given a maximum without a minimum, Android turns every date before 1970 into the epoch.
-const MIN_DATE = '1900-01-01';
 
 // Noon exists on every date; midnight can fall in a daylight-saving gap.
 function toNoonInstant(date) {
@@ -23,8 +22,9 @@ function toValueProps({ mode, value, maxDate }) {
   }
   return {
     value: toNoonInstant(value),
-    minimumDate: toNoonInstant(MIN_DATE),
-    maximumDate: maxDate && toNoonInstant(maxDate),
+    // Given a maximum without a minimum, Android turns every date before 1970 into the epoch.
+    minimumDate: toNoonInstant(MIN_PICKER_DATE),
+    maximumDate: toNoonInstant(maxDate ?? MAX_PICKER_DATE),
   };
 }
 

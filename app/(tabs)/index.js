@@ -1,12 +1,13 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { HomeContent } from '../../components/home/HomeContent.js';
+import { NotificationBanner } from '../../components/reminders/NotificationBanner.js';
 import { Button } from '../../components/ui/Button.js';
 import { EmptyView } from '../../components/ui/EmptyView.js';
 import { RoundButton } from '../../components/ui/RoundButton.js';
 import { ScrollScreen } from '../../components/ui/ScrollScreen.js';
 import { TabHeader } from '../../components/ui/TabHeader.js';
-import { useAllRecords } from '../../hooks/useRecords.js';
+import { useHasRecords } from '../../hooks/home/useHasRecords.js';
 import { formatWeekdayDate } from '../../lib/dates/dateText.js';
 import { useToday } from '../../providers/ClockProvider.js';
 
@@ -14,13 +15,18 @@ export default function HomeRoute() {
   const { t } = useTranslation();
   const router = useRouter();
   const today = useToday();
-  const hasCases = useAllRecords('cases').length > 0;
-  const hasReminders = useAllRecords('reminders').length > 0;
+  const hasCases = useHasRecords(['cases']);
+  const hasOtherRecords = useHasRecords(['profiles', 'documents', 'reminders']);
 
   return (
     <ScrollScreen
       header={
         <TabHeader overline={formatWeekdayDate(today)} title={t('common.appName')}>
+          <RoundButton
+            icon="search"
+            label={t('home.search')}
+            onPress={() => router.push('/search')}
+          />
           <RoundButton
             icon="settings"
             label={t('settings.title')}
@@ -29,8 +35,9 @@ export default function HomeRoute() {
         </TabHeader>
       }
     >
-      {hasCases || hasReminders ? (
-        <HomeContent />
+      <NotificationBanner />
+      {hasCases || hasOtherRecords ? (
+        <HomeContent hasCases={hasCases} />
       ) : (
         <EmptyView
           icon="folder-plus"

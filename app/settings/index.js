@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { NotificationSettings } from '../../components/reminders/NotificationSettings.js';
 import { AboutSettings } from '../../components/settings/AboutSettings.js';
 import { AppearanceSettings } from '../../components/settings/AppearanceSettings.js';
 import { ScrollScreen } from '../../components/ui/ScrollScreen.js';
@@ -8,6 +9,7 @@ export default function SettingsRoute() {
   const { t } = useTranslation();
   return (
     <ScrollScreen header={<StackHeader title={t('settings.title')} />}>
+      <NotificationSettings />
       <AppearanceSettings />
       <AboutSettings />
     </ScrollScreen>

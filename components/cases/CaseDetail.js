@@ -1,11 +1,14 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CaseOverdueBanner } from '../agenda/CaseOverdueBanner.js';
+import { ClosedCasePrompt } from '../agenda/ClosedCasePrompt.js';
 import { CaseChecklistSection } from '../checklists/CaseChecklistSection.js';
 import { CaseDocumentsSection } from '../documents/CaseDocumentsSection.js';
 import { CaseMilestonesSection } from '../milestones/CaseMilestonesSection.js';
 import { CaseNotesSection } from '../notes/CaseNotesSection.js';
 import { CaseRemindersSection } from '../reminders/CaseRemindersSection.js';
+import { NotificationBanner } from '../reminders/NotificationBanner.js';
 import { Button } from '../ui/Button.js';
 import { RoundButton } from '../ui/RoundButton.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';
@@ -32,6 +35,8 @@ export function CaseDetail({ caseRecord }) {
         </StackHeader>
       }
     >
+      <NotificationBanner />
+      <CaseOverdueBanner caseId={caseId} />
       <CaseSummary caseRecord={caseRecord} />
       <OfficialSourcesButton formType={caseRecord.formType} />
       <CaseMilestonesSection caseId={caseId} />
@@ -48,6 +53,7 @@ export function CaseDetail({ caseRecord }) {
       {isConfirmingDelete && (
         <DeleteCaseDialog caseRecord={caseRecord} onClose={() => setIsConfirmingDelete(false)} />
       )}
+      <ClosedCasePrompt caseRecord={caseRecord} />
     </ScrollScreen>
   );
 }

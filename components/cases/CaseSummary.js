@@ -5,8 +5,9 @@ import { formatCalendarDate, formatCountdown } from '../../lib/dates/dateText.js
 import { maskReceiptNumber, maskReferenceNumber } from '../../lib/identifiers/masking.js';
 import { joinDetails } from '../../lib/text/joinDetails.js';
 import { useToday } from '../../providers/ClockProvider.js';
+import { NextDateRow } from '../agenda/NextDateRow.js';
 import { MaskedDetailRow } from '../identifiers/MaskedDetailRow.js';
-import { NextDateRow } from '../milestones/NextDateRow.js';
+import { SampleBadge } from '../sample/SampleBadge.js';
 import { Badge } from '../ui/Badge.js';
 import { Card } from '../ui/Card.js';
 import { DetailRow } from '../ui/DetailRow.js';
@@ -26,6 +27,7 @@ export function CaseSummary({ caseRecord }) {
       <Row wraps>
         {formType !== '' && <Badge text={formType} tone="accent" />}
         <CaseStatusBadge status={status} />
+        <SampleBadge record={caseRecord} />
       </Row>
       {form && (
         <Text variant="secondary" tone="muted">

@@ -1,48 +1,70 @@
+import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useAllRecords } from '../../hooks/useRecords.js';
-import { formatCalendarDate } from '../../lib/dates/dateText.js';
-import { listUpcomingMilestones } from '../../lib/milestones/milestoneLists.js';
-import { getRecordRoute } from '../../lib/navigation/recordRoutes.js';
-import { listOpenReminders } from '../../lib/reminders/reminderLists.js';
+import { useAgenda } from '../../hooks/agenda/useAgenda.js';
+import { useToggleEntry } from '../../hooks/agenda/useToggleEntry.js';
+import { groupHomeEntries } from '../../lib/home/homeSections.js';
 import { useToday } from '../../providers/ClockProvider.js';
-import { DatedCard } from '../agenda/DatedCard.js';
+import { AgendaSection } from '../agenda/AgendaSection.js';
 import { OpenChecklistSection } from '../checklists/OpenChecklistSection.js';
-import { ReminderCard } from '../reminders/ReminderCard.js';
-import { EmptyRow } from '../ui/EmptyRow.js';
+import { Button } from '../ui/Button.js';
+import { Card } from '../ui/Card.js';
 import { Section } from '../ui/Section.js';
+import { Text } from '../ui/Text.js';
+import { NextDateCard } from './NextDateCard.js';
+import { QuickActions } from './QuickActions.js';
 
-const MAX_ROW_COUNT = 5;
-
-export function HomeContent() {
+export function HomeContent({ hasCases }) {
   const { t } = useTranslation();
-  const reminders = listOpenReminders(useAllRecords('reminders'));
-  const milestones = listUpcomingMilestones(useAllRecords('milestones'), useToday());
+  const router = useRouter();
+  const toggleEntry = useToggleEntry();
+  const { overdue, nextEntry, reminders, milestones, documents } = groupHomeEntries(
+    useAgenda(),
+    useToday(),
+  );
 
   return (
     <>
-      <Section title={t('home.reminders.title')} count={reminders.length}>
-        {reminders.length === 0 && <EmptyRow icon="bell" message={t('home.reminders.empty')} />}
-        {reminders.slice(0, MAX_ROW_COUNT).map((reminder) => (
-          <ReminderCard key={reminder.id} reminder={reminder} />
-        ))}
-      </Section>
-      <OpenChecklistSection />
-      <Section title={t('home.milestones.title')} count={milestones.length}>
-        {milestones.length === 0 && (
-          <EmptyRow icon="calendar" message={t('home.milestones.empty')} />
-        )}
-        {milestones.slice(0, MAX_ROW_COUNT).map((milestone) => (
-          <DatedCard
-            key={milestone.id}
-            title={milestone.name}
-            caseId={milestone.caseId}
-            date={milestone.date}
-            dateText={formatCalendarDate(milestone.date)}
-            tone="information"
-            route={getRecordRoute('milestones', milestone)}
-          />
-        ))}
-      </Section>
+      {overdue.length > 0 && (
+        <AgendaSection
+          title={t('agenda.groups.overdue')}
+          entries={overdue}
+          listRoute="/agenda"
+          onToggle={toggleEntry}
+        />
+      )}
+      {nextEntry && (
+        <Section title={t('home.next.title')}>
+          <NextDateCard entry={nextEntry} onToggle={toggleEntry} />
+        </Section>
+      )}
+      {!hasCases && (
+        <Card title={t('home.empty.title')}>
+          <Text tone="muted">{t('home.empty.message')}</Text>
+          <Button icon="plus" title={t('cases.add')} onPress={() => router.push('/cases/new')} />
+        </Card>
+      )}
+      <QuickActions />
+      <AgendaSection
+        title={t('home.reminders.title')}
+        entries={reminders}
+        listRoute="/reminders"
+        emptyIcon="bell"
+        emptyMessage={t('home.reminders.empty')}
+        onToggle={toggleEntry}
+      />
+      {hasCases && <OpenChecklistSection />}
+      {hasCases && (
+        <AgendaSection
+          title={t('home.milestones.title')}
+          entries={milestones}
+          listRoute="/agenda"
+          emptyIcon="calendar"
+          emptyMessage={t(nextEntry ? 'home.milestones.noOthers' : 'home.milestones.empty')}
+        />
+      )}
+      {documents.length > 0 && (
+        <AgendaSection title={t('home.documents.title')} entries={documents} listRoute="/agenda" />
+      )}
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../hooks/useRecords.js';
-import { sortMilestones } from '../../lib/milestones/milestoneLists.js';
+import { listTimelineRows, sliceCurrentRows } from '../../lib/milestones/milestoneLists.js';
+import { useToday } from '../../providers/ClockProvider.js';
 import { CaseSection, PREVIEW_ROW_COUNT } from '../cases/CaseSection.js';
 import { RoundButton } from '../ui/RoundButton.js';
 import { MilestoneTimeline } from './MilestoneTimeline.js';
@@ -9,13 +10,13 @@ import { MilestoneTimeline } from './MilestoneTimeline.js';
 export function CaseMilestonesSection({ caseId }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const milestones = sortMilestones(useRecords('milestones', caseId));
+  const rows = listTimelineRows(useRecords('milestones', caseId), useToday());
   const listRoute = `/cases/${caseId}/milestones`;
 
   return (
     <CaseSection
       title={t('milestones.title')}
-      count={milestones.length}
+      count={rows.length}
       emptyIcon="calendar"
       emptyMessage={t('milestones.empty.message')}
       listRoute={listRoute}
@@ -27,7 +28,7 @@ export function CaseMilestonesSection({ caseId }) {
         />
       }
     >
-      <MilestoneTimeline milestones={milestones.slice(0, PREVIEW_ROW_COUNT)} />
+      <MilestoneTimeline rows={sliceCurrentRows(rows, PREVIEW_ROW_COUNT)} />
     </CaseSection>
   );
 }

@@ -1,33 +1,35 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCommitWithReminder } from '../../hooks/reminders/useCommitWithReminder.js';
 import { useNotificationOffsetDays } from '../../hooks/reminders/useNotificationOffsetDays.js';
 import { useCommit } from '../../hooks/useCommit.js';
 import { useRecordId } from '../../hooks/useRecordId.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { getSavedMilestoneValues } from '../../lib/milestones/milestoneDefaults.js';
 import { deleteMilestone, saveMilestone } from '../../lib/milestones/milestoneOperations.js';
 import { MILESTONE_STATES, milestoneFormSchema } from '../../lib/milestones/milestoneSchema.js';
 import { ChoiceField } from '../forms/ChoiceField.js';
-import { DateField } from '../forms/DateTimeFields.js';
 import { FormScreen } from '../forms/FormScreen.js';
 import { TextField } from '../forms/TextField.js';
-import { RemindMeField } from '../reminders/RemindMeField.js';
+import { SampleCaseBanner } from '../reminders/SampleCaseBanner.js';
 import { Card } from '../ui/Card.js';
 import { DeleteButton } from '../ui/DeleteButton.js';
+import { MilestoneDateFields } from './MilestoneDateFields.js';
+import { MilestoneTypeField } from './MilestoneTypeField.js';
 
-const NEW_MILESTONE_VALUES = { name: '', type: 'step', date: null, state: 'planned' };
-
-/** Edits `milestone`, or creates one in `caseRecord` when it is undefined. */
-export function MilestoneForm({ caseRecord, milestone }) {
+/** Edits `milestone`, or without one creates a milestone in `caseRecord` from `initialValues`. */
+export function MilestoneForm({ caseRecord, milestone, initialValues }) {
   const { t } = useTranslation();
   const commit = useCommit();
   const commitWithReminder = useCommitWithReminder();
   const reference = { id: useRecordId(milestone), caseId: caseRecord.id };
-  const notificationOffsetDays = useNotificationOffsetDays(reference);
-  const form = useSchemaForm(milestoneFormSchema, {
-    ...(milestone ?? NEW_MILESTONE_VALUES),
-    notificationOffsetDays,
-  });
+  const storedOffsetDays = useNotificationOffsetDays(reference);
+  const form = useSchemaForm(
+    milestoneFormSchema,
+    milestone ? getSavedMilestoneValues(milestone, storedOffsetDays) : initialValues,
+  );
   const { control } = form;
+  const type = useWatch({ control, name: 'type' });
   const stateOptions = MILESTONE_STATES.map((value) => ({
     value,
     label: t(`milestones.states.${value}`),
@@ -40,21 +42,24 @@ export function MilestoneForm({ caseRecord, milestone }) {
       subtitle={caseRecord.title}
       onSave={(values) => commitWithReminder(saveMilestone, { ...reference, values })}
     >
+      <SampleCaseBanner caseId={caseRecord.id} />
       <Card>
+        <MilestoneTypeField form={form} />
         <TextField
           control={control}
           name="name"
           label={t('milestones.fields.name')}
-          placeholder={t('milestones.fields.namePlaceholder')}
+          placeholder={t(`milestones.namePlaceholders.${type}`)}
         />
-        <DateField control={control} name="date" label={t('milestones.fields.date')} isOptional />
+      </Card>
+      <MilestoneDateFields control={control} />
+      <Card>
         <ChoiceField
           control={control}
           name="state"
           label={t('milestones.fields.state')}
           options={stateOptions}
         />
-        <RemindMeField control={control} dateName="date" defaultOffsetDays={[]} />
       </Card>
       {milestone && (
         <DeleteButton

@@ -2,7 +2,8 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { usePageStyle } from '../../hooks/usePageStyle.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { sortMilestones } from '../../lib/milestones/milestoneLists.js';
+import { listTimelineRows } from '../../lib/milestones/milestoneLists.js';
+import { useToday } from '../../providers/ClockProvider.js';
 import { Button } from '../ui/Button.js';
 import { EmptyView } from '../ui/EmptyView.js';
 import { Screen } from '../ui/Screen.js';
@@ -14,7 +15,7 @@ export function MilestoneList({ caseRecord }) {
   const { t } = useTranslation();
   const router = useRouter();
   const pageStyle = usePageStyle();
-  const milestones = sortMilestones(useRecords('milestones', caseRecord.id));
+  const rows = listTimelineRows(useRecords('milestones', caseRecord.id), useToday());
   const emptyView = (
     <EmptyView
       icon="calendar"
@@ -27,7 +28,7 @@ export function MilestoneList({ caseRecord }) {
     <Screen>
       <StackHeader title={t('milestones.title')} subtitle={caseRecord.title} />
       <MilestoneTimeline
-        milestones={milestones}
+        rows={rows}
         listProps={{ contentContainerStyle: pageStyle, ListEmptyComponent: emptyView }}
       />
       <ScreenFooter>

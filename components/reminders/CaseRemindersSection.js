@@ -1,20 +1,24 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '../../hooks/useRecords.js';
-import { listOpenReminders } from '../../lib/reminders/reminderLists.js';
+import { useAgenda } from '../../hooks/agenda/useAgenda.js';
+import { useToggleEntry } from '../../hooks/agenda/useToggleEntry.js';
+import { groupReminderEntries } from '../../lib/agenda/agendaGroups.js';
+import { useToday } from '../../providers/ClockProvider.js';
+import { AgendaCard } from '../agenda/AgendaCard.js';
 import { CaseSection, PREVIEW_ROW_COUNT } from '../cases/CaseSection.js';
 import { RoundButton } from '../ui/RoundButton.js';
-import { ReminderCard } from './ReminderCard.js';
 
 export function CaseRemindersSection({ caseId }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const reminders = listOpenReminders(useRecords('reminders', caseId));
+  const toggleEntry = useToggleEntry();
+  const { overdue, upcoming } = groupReminderEntries(useAgenda(caseId), useToday());
+  const entries = [...overdue, ...upcoming];
 
   return (
     <CaseSection
       title={t('reminders.title')}
-      count={reminders.length}
+      count={entries.length}
       emptyIcon="bell"
       emptyMessage={t('reminders.empty.message')}
       listRoute={`/cases/${caseId}/reminders`}
@@ -26,8 +30,8 @@ export function CaseRemindersSection({ caseId }) {
         />
       }
     >
-      {reminders.slice(0, PREVIEW_ROW_COUNT).map((reminder) => (
-        <ReminderCard key={reminder.id} reminder={reminder} />
+      {entries.slice(0, PREVIEW_ROW_COUNT).map((entry) => (
+        <AgendaCard key={entry.id} entry={entry} onToggle={toggleEntry} />
       ))}
     </CaseSection>
   );

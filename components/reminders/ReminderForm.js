@@ -1,38 +1,37 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCommitWithReminder } from '../../hooks/reminders/useCommitWithReminder.js';
+import { useReminderForm } from '../../hooks/reminders/useReminderForm.js';
 import { useCommit } from '../../hooks/useCommit.js';
 import { useRecordId } from '../../hooks/useRecordId.js';
-import { useSchemaForm } from '../../hooks/useSchemaForm.js';
-import { addCalendarDays, splitDateTime, toLocalDateTime } from '../../lib/dates/calendarDates.js';
-import { DEFAULT_NOTIFICATION_TIME } from '../../lib/reminders/linkedReminders.js';
 import { deleteReminder, saveReminder } from '../../lib/reminders/reminderOperations.js';
-import { createReminderFormSchema } from '../../lib/reminders/reminderSchema.js';
-import { useToday } from '../../providers/ClockProvider.js';
+import { REPEAT_INTERVALS } from '../../lib/reminders/reminderSchema.js';
 import { useServices } from '../../providers/ServicesContext.js';
 import { CaseField } from '../cases/CaseField.js';
+import { ChoiceField } from '../forms/ChoiceField.js';
 import { DateField, TimeField } from '../forms/DateTimeFields.js';
 import { FormScreen } from '../forms/FormScreen.js';
 import { TextField } from '../forms/TextField.js';
 import { Card } from '../ui/Card.js';
 import { DeleteButton } from '../ui/DeleteButton.js';
+import { NotificationBanner } from './NotificationBanner.js';
+import { ReminderStatusCard } from './ReminderStatusCard.js';
+import { SampleCaseBanner } from './SampleCaseBanner.js';
 
-/** Edits the standalone `reminder`, or creates one for the optional `caseId`. */
-export function ReminderForm({ reminder, caseId = null }) {
+/** Edits the standalone `reminder`, or creates one for the optional `caseId` and `date`. */
+export function ReminderForm({ reminder, caseId = null, date = null }) {
   const { t } = useTranslation();
-  const { clock } = useServices();
-  const today = useToday();
+  const { canBeDelayed } = useServices().notifications;
   const commit = useCommit();
   const commitWithReminder = useCommitWithReminder();
   const reference = { id: useRecordId(reminder), caseId: reminder ? reminder.caseId : caseId };
-  const schema = createReminderFormSchema({
-    savedFireAt: reminder?.fireAt,
-    getCurrentDateTime: () => toLocalDateTime(clock.getCurrentInstant()),
-  });
-  const defaultValues = reminder
-    ? { ...reminder, ...splitDateTime(reminder.fireAt) }
-    : { title: '', caseId, date: addCalendarDays(today, 1), time: DEFAULT_NOTIFICATION_TIME };
-  const form = useSchemaForm(schema, defaultValues);
+  const form = useReminderForm({ reminder, caseId, date });
   const { control } = form;
+  const [repeat, selectedCaseId] = useWatch({ control, name: ['repeat', 'caseId'] });
+  const repeatOptions = REPEAT_INTERVALS.map((value) => ({
+    value,
+    label: t(`reminders.repeats.${value}`),
+  }));
 
   return (
     <FormScreen
@@ -40,6 +39,8 @@ export function ReminderForm({ reminder, caseId = null }) {
       title={t(reminder ? 'reminders.edit' : 'reminders.new')}
       onSave={(values) => commitWithReminder(saveReminder, { ...reference, values })}
     >
+      <NotificationBanner />
+      {reminder && <ReminderStatusCard reminder={reminder} />}
       <Card>
         <TextField
           control={control}
@@ -53,8 +54,21 @@ export function ReminderForm({ reminder, caseId = null }) {
           label={t('reminders.fields.date')}
           dependentNames={['time']}
         />
-        <TimeField control={control} name="time" label={t('reminders.fields.time')} />
+        <TimeField
+          control={control}
+          name="time"
+          label={t('reminders.fields.time')}
+          hint={canBeDelayed ? t('reminders.fields.delayHint') : undefined}
+        />
+        <ChoiceField
+          control={control}
+          name="repeat"
+          label={t('reminders.fields.repeat')}
+          hint={repeat === 'monthly' ? t('reminders.fields.monthlyHint') : undefined}
+          options={repeatOptions}
+        />
         <CaseField control={control} isOptional />
+        <SampleCaseBanner caseId={selectedCaseId} />
       </Card>
       {reminder && (
         <DeleteButton

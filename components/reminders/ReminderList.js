@@ -1,31 +1,28 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '../../hooks/useRecords.js';
-import { listOpenReminders } from '../../lib/reminders/reminderLists.js';
+import { useAgenda } from '../../hooks/agenda/useAgenda.js';
+import { groupReminderEntries } from '../../lib/agenda/agendaGroups.js';
+import { useToday } from '../../providers/ClockProvider.js';
+import { AgendaListScreen } from '../agenda/AgendaListScreen.js';
 import { Button } from '../ui/Button.js';
 import { EmptyView } from '../ui/EmptyView.js';
-import { ListScreen } from '../ui/ListScreen.js';
 import { StackHeader } from '../ui/StackHeader.js';
-import { ReminderCard } from './ReminderCard.js';
 
+/** The reminders of `caseRecord`, or every reminder when it is undefined. */
 export function ReminderList({ caseRecord }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const reminders = listOpenReminders(useRecords('reminders', caseRecord.id));
+  const entriesByGroup = groupReminderEntries(useAgenda(caseRecord?.id), useToday());
+  const newRoute = caseRecord ? `/reminders/new?caseId=${caseRecord.id}` : '/reminders/new';
 
   return (
-    <ListScreen
-      header={<StackHeader title={t('reminders.title')} subtitle={caseRecord.title} />}
+    <AgendaListScreen
+      header={<StackHeader title={t('reminders.title')} subtitle={caseRecord?.title} />}
       footer={
-        <Button
-          icon="plus"
-          title={t('reminders.add')}
-          onPress={() => router.push(`/reminders/new?caseId=${caseRecord.id}`)}
-        />
+        <Button icon="plus" title={t('reminders.add')} onPress={() => router.push(newRoute)} />
       }
-      data={reminders}
-      renderItem={({ item }) => <ReminderCard reminder={item} />}
-      ListEmptyComponent={
+      entriesByGroup={entriesByGroup}
+      emptyView={
         <EmptyView
           icon="bell"
           title={t('reminders.empty.title')}

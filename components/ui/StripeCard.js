@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { CORNER_RADIUS, SPACE } from '../../lib/design/metrics.js';
+import { BORDER_WIDTH, CORNER_RADIUS, SPACE } from '../../lib/design/metrics.js';
 import { useColors } from '../../providers/AppearanceProvider.js';
 import { Card } from './Card.js';
-import { Column, layoutStyles } from './Layout.js';
+import { Column, layoutStyles, Row } from './Layout.js';
 import { Touchable } from './Touchable.js';
 
 /**
@@ -13,19 +13,24 @@ export function StripeCard({ tone, actions, onPress, children }) {
   const colors = useColors();
   return (
     <Card style={styles.card}>
-      <View style={[styles.stripe, { backgroundColor: colors.foreground[tone] }]} />
-      <Column style={layoutStyles.fill}>
-        <Touchable style={styles.content} onPress={onPress}>
+      <Touchable style={styles.content} onPress={onPress}>
+        <View style={[styles.stripe, { backgroundColor: colors.foreground[tone] }]} />
+        <Column gap="xs" style={layoutStyles.fill}>
           {children}
-        </Touchable>
-        {actions}
-      </Column>
+        </Column>
+      </Touchable>
+      {actions && (
+        <Row wraps style={[styles.actions, { borderColor: colors.border }]}>
+          {actions}
+        </Row>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: SPACE.md },
+  card: { gap: 0, padding: 0 },
+  content: { flexDirection: 'row', gap: SPACE.md, padding: SPACE.md },
   stripe: { width: 4, borderRadius: CORNER_RADIUS.pill },
-  content: { gap: SPACE.xs, justifyContent: 'center' },
+  actions: { rowGap: 0, paddingHorizontal: SPACE.xs, borderTopWidth: BORDER_WIDTH },
 });

@@ -1,15 +1,20 @@
 const IOS_PENDING_LIMIT = 64;
 
-/** `promptResult` is the user's answer to the permission prompt. */
-export function createFakeNotifications({ promptResult = 'granted' } = {}) {
+/**
+ * `promptResult` is the user's answer to the permission prompt. A notification stays scheduled past
+ * its instant, like a late Android alarm, until `deliverNotifications` is called.
+ */
+export function createFakeNotifications({ promptResult = 'granted', canBeDelayed = false } = {}) {
   const notificationById = new Map();
   let permission = 'undetermined';
   let hasChannel = false;
+  let tapListener = null;
+  let unhandledTapData = null;
 
   return {
+    canBeDelayed,
     getPermission: async () => permission,
     listScheduledIds: async () => [...notificationById.keys()],
-    cancelNotification: async (id) => notificationById.delete(id),
 
     async createChannel() {
       hasChannel = true;
@@ -19,7 +24,12 @@ export function createFakeNotifications({ promptResult = 'granted' } = {}) {
       if (permission === 'undetermined' && hasChannel) {
         permission = promptResult;
       }
-      return permission;
+    },
+
+    async openExactAlarmSettings() {
+      if (!canBeDelayed) {
+        throw new Error('No exact alarm settings exist when canBeDelayed=false');
+      }
     },
 
     async scheduleNotification(notification) {
@@ -29,10 +39,44 @@ export function createFakeNotifications({ promptResult = 'granted' } = {}) {
       notificationById.set(notification.id, notification);
     },
 
-    listScheduled: () => [...notificationById.values()],
+    async cancelNotification(id) {
+      notificationById.delete(id);
+    },
+
+    subscribeToTaps(listener) {
+      tapListener = listener;
+      if (unhandledTapData) {
+        listener(unhandledTapData);
+        unhandledTapData = null;
+      }
+      return () => {
+        tapListener = null;
+      };
+    },
+
+    listScheduled: () =>
+      [...notificationById.values()].sort((left, right) => left.instant - right.instant),
 
     setPermission(value) {
       permission = value;
+    },
+
+    /** Removes the notifications that are due at `currentInstant`, as delivery does. */
+    deliverNotifications(currentInstant) {
+      for (const { id, instant } of notificationById.values()) {
+        if (instant <= currentInstant) {
+          notificationById.delete(id);
+        }
+      }
+    },
+
+    /** Without a subscriber the tap is kept, like the one that launches the app. */
+    tapNotification(data) {
+      if (tapListener) {
+        tapListener(data);
+      } else {
+        unhandledTapData = data;
+      }
     },
   };
 }

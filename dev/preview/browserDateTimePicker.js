@@ -1,4 +1,8 @@
-function BrowserPicker({ mode, value, maxDate, colorScheme, onChange }) {
+import { MAX_PICKER_DATE, MIN_PICKER_DATE } from '../../lib/dates/calendarDates.js';
+
+function BrowserPicker({ mode, value, maxDate = MAX_PICKER_DATE, colorScheme, onChange }) {
+  const rangeProps = mode === 'date' ? { min: MIN_PICKER_DATE, max: maxDate } : {};
+
   function handleChange({ target }) {
     if (target.value !== '' && target.validity.valid) {
       onChange(target.value);
@@ -10,7 +14,7 @@ function BrowserPicker({ mode, value, maxDate, colorScheme, onChange }) {
       aria-label="Picker value"
       type={mode}
       defaultValue={value}
-      max={maxDate}
+      {...rangeProps}
       style={{
         colorScheme,
         margin: 16,

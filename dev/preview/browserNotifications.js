@@ -1,6 +1,33 @@
 import { createFakeNotifications } from '../fakes/notifications.js';
 
-/** `?notifications=denied` refuses the permission prompt. */
+const PERMISSION_KEY = 'notificationPermission';
+
+/**
+ * `?notifications=denied` refuses the permission prompt, `failing` makes scheduling throw, and
+ * `delayed` behaves like Android 12. The answer to the prompt survives a reload.
+ */
 export function createBrowserNotifications(query) {
-  return createFakeNotifications({ promptResult: query.get('notifications') ?? 'granted' });
+  const outcome = query.get('notifications');
+  const promptResult = outcome === 'denied' ? 'denied' : 'granted';
+  const fake = createFakeNotifications({ promptResult, canBeDelayed: outcome === 'delayed' });
+  const storedPermission = sessionStorage.getItem(PERMISSION_KEY);
+  if (storedPermission) {
+    fake.setPermission(outcome ? promptResult : storedPermission);
+  }
+
+  return {
+    ...fake,
+
+    async requestPermission() {
+      await fake.requestPermission();
+      sessionStorage.setItem(PERMISSION_KEY, await fake.getPermission());
+    },
+
+    async scheduleNotification(notification) {
+      if (outcome === 'failing') {
+        throw new Error(`Simulated scheduling failure for id=${notification.id}`);
+      }
+      await fake.scheduleNotification(notification);
+    },
+  };
 }

@@ -12,15 +12,25 @@ export function formatWeekdayDate(date) {
   return format(parseISO(date), 'EEEE, MMMM d');
 }
 
+/** Formats a date as "March 2027". */
+export function formatMonth(date) {
+  return format(parseISO(date), 'MMMM yyyy');
+}
+
 /** Formats a time as "9:05 AM". */
 export function formatClockTime(time) {
   return format(toReferenceInstant(time), 'h:mm a');
 }
 
+/** Formats `date` as "Mar 4, 2027", followed by ", 9:05 AM" unless `time` is null. */
+export function formatDateAndTime(date, time) {
+  return time ? `${formatCalendarDate(date)}, ${formatClockTime(time)}` : formatCalendarDate(date);
+}
+
 /** Formats a date-time as "Mar 4, 2027, 9:05 AM". */
 export function formatLocalDateTime(dateTime) {
   const { date, time } = splitDateTime(dateTime);
-  return `${formatCalendarDate(date)}, ${formatClockTime(time)}`;
+  return formatDateAndTime(date, time);
 }
 
 /** Formats the distance from `today` to `date` as "Today", "In 3 days" or "Yesterday". */

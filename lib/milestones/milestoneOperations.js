@@ -1,3 +1,4 @@
+import { splitDateTime } from '../dates/calendarDates.js';
 import { putDatedRecord, removeDatedRecord } from '../reminders/linkedReminders.js';
 import { getNextOrder, requireRecord, selectRecord, selectRecords } from '../storage/selectors.js';
 
@@ -16,6 +17,19 @@ export function saveMilestone(state, { id, caseId, values }, context) {
     { type: 'milestone', previousRecord, record, notificationOffsetDays },
     context,
   );
+}
+
+/** Marks a milestone done. An undated one takes the current date. */
+export function completeMilestone(state, { id, caseId }, context) {
+  const { date } = requireRecord(state, 'milestones', { id, caseId });
+  const values = { state: 'done', date: date ?? splitDateTime(context.currentDateTime).date };
+  return saveMilestone(state, { id, caseId, values }, context);
+}
+
+/** Marks a milestone planned for `date`, which may be null. */
+export function reopenMilestone(state, { id, caseId, date }, context) {
+  requireRecord(state, 'milestones', { id, caseId });
+  return saveMilestone(state, { id, caseId, values: { state: 'planned', date } }, context);
 }
 
 export function deleteMilestone(state, reference) {

@@ -29,7 +29,17 @@ export const milestoneSchema = v.object({
   isSample: flagSchema,
 });
 
-export const milestoneFormSchema = v.object({
-  ...v.omit(milestoneSchema, ['id', 'caseId', 'order', 'isSample']).entries,
-  notificationOffsetDays: v.nullable(notificationOffsetDaysSchema),
-});
+/** Only these types have a `startTime` and a `location`. */
+export function isAppointmentType(type) {
+  return type === 'appointment' || type === 'interview';
+}
+
+export const milestoneFormSchema = v.pipe(
+  v.object({
+    ...v.omit(milestoneSchema, ['id', 'caseId', 'order', 'isSample']).entries,
+    notificationOffsetDays: v.nullable(notificationOffsetDaysSchema),
+  }),
+  v.transform((values) =>
+    isAppointmentType(values.type) ? values : { ...values, startTime: null, location: null },
+  ),
+);

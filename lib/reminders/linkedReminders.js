@@ -3,16 +3,16 @@
 import { joinDateTime } from '../dates/calendarDates.js';
 import { removeRecord, replaceRecord } from '../storage/changeSet.js';
 import { selectRecords } from '../storage/selectors.js';
+import { DEFAULT_NOTIFICATION_TIME, findSameDayNotificationTime } from './notificationTimes.js';
 
-export const DEFAULT_NOTIFICATION_TIME = '09:00';
-
-const COLLECTION_BY_TYPE = {
+export const COLLECTION_BY_TYPE = {
   milestone: 'milestones',
   checklistItem: 'checklistItems',
   document: 'documents',
 };
 
-function getDatedFields(type, record) {
+/** Returns `{ title, date, time, done }` for a dated record of any `type`. */
+export function getDatedFields(type, record) {
   switch (type) {
     case 'milestone':
       return {
@@ -22,9 +22,9 @@ function getDatedFields(type, record) {
         done: record.state === 'done',
       };
     case 'checklistItem':
-      return { title: record.text, date: record.dueDate, done: record.done };
+      return { title: record.text, date: record.dueDate, time: null, done: record.done };
     case 'document':
-      return { title: record.name, date: record.expiryDate, done: record.isArchived };
+      return { title: record.name, date: record.expiryDate, time: null, done: record.isArchived };
     default:
       throw new Error(`Unknown dated record type=${type}`);
   }
@@ -41,7 +41,7 @@ export function selectLinkedReminder(state, { id, caseId }) {
  * `previousRecord` is undefined for a new record. `notificationOffsetDays` is an array to set the
  * reminder, null to remove it, or undefined to keep it as it is.
  */
-export function putDatedRecord(state, input, { createId }) {
+export function putDatedRecord(state, input, { createId, currentDateTime }) {
   const { type, previousRecord, record } = input;
   const previousReminder = previousRecord && selectLinkedReminder(state, previousRecord);
   const { notificationOffsetDays = previousReminder?.notificationOffsetDays } = input;
@@ -54,6 +54,10 @@ export function putDatedRecord(state, input, { createId }) {
   }
 
   const fireAt = joinDateTime(date, time ?? DEFAULT_NOTIFICATION_TIME);
+  const snoozedUntil =
+    fireAt === previousReminder?.fireAt
+      ? previousReminder.snoozedUntil
+      : findSameDayNotificationTime({ date, time }, currentDateTime);
   const reminder = {
     id: previousReminder?.id ?? createId(),
     caseId: record.caseId,
@@ -62,7 +66,7 @@ export function putDatedRecord(state, input, { createId }) {
     done,
     linkedRecord: { type, id: record.id },
     notificationOffsetDays,
-    snoozedUntil: fireAt === previousReminder?.fireAt ? previousReminder.snoozedUntil : null,
+    snoozedUntil,
     isSample: record.isSample,
   };
   return [...recordChanges, ...replaceRecord('reminders', previousReminder, reminder)];

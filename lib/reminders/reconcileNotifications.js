@@ -1,46 +1,48 @@
-import { parseISO } from 'date-fns/parseISO';
 import { toLocalDateTime } from '../dates/calendarDates.js';
-import { listRecords } from '../storage/selectors.js';
-import { listOpenReminders } from './reminderLists.js';
+import { getEventKey, planNotifications } from './notificationPlan.js';
 
-// iOS holds 64 pending notifications and drops the excess.
-const MAX_NOTIFICATION_COUNT = 60;
+export const TEST_NOTIFICATION_ID = 'test';
 
-function listExpectedNotifications(state, currentDateTime, t) {
-  return listOpenReminders(listRecords(state.reminders))
-    .filter((reminder) => !reminder.isSample && reminder.fireAt > currentDateTime)
-    .slice(0, MAX_NOTIFICATION_COUNT)
-    .map((reminder) => {
-      const instant = parseISO(reminder.fireAt);
-      // The text shows on a locked device, so it holds nothing that the user typed.
-      return {
-        id: `${reminder.id}:${instant.getTime()}`,
-        instant,
-        title: t('reminders.notification.title'),
-        body: t('reminders.notification.body'),
-        data: { reminderId: reminder.id },
-      };
-    });
+/** Returns the notifications that the device refused. One failure does not stop the others. */
+async function scheduleEach({ notifications, logger }, pendingNotifications) {
+  const failedNotifications = [];
+  for (const notification of pendingNotifications) {
+    try {
+      await notifications.scheduleNotification(notification);
+    } catch (error) {
+      logger.logError(error);
+      failedNotifications.push(notification);
+    }
+  }
+  return failedNotifications;
 }
 
-/** Schedules and cancels notifications until the device's schedule matches `state`. */
-export async function reconcileNotifications(state, { notifications, clock }, t) {
+/**
+ * Schedules and cancels notifications until the device's schedule matches `state`, and returns
+ * those that could not be scheduled. `shouldRescheduleAll` also schedules the ones already listed.
+ */
+export async function reconcileNotifications(state, services, t, { shouldRescheduleAll } = {}) {
+  const { notifications, clock, logger } = services;
+  const scheduledIds = await notifications.listScheduledIds();
   const currentDateTime = toLocalDateTime(clock.getCurrentInstant());
-  const isGranted = (await notifications.getPermission()) === 'granted';
-  const expectedNotifications = isGranted
-    ? listExpectedNotifications(state, currentDateTime, t)
-    : [];
-  const expectedIds = new Set(expectedNotifications.map((notification) => notification.id));
-  const scheduledIds = new Set(await notifications.listScheduledIds());
+  const { expectedNotifications, recentKeys } = planNotifications(state, currentDateTime, t);
+  const expectedIds = new Set(expectedNotifications.map(({ id }) => id));
 
-  for (const id of scheduledIds) {
-    if (!expectedIds.has(id)) {
-      await notifications.cancelNotification(id);
-    }
+  // A past notification that is still listed is late, or was scheduled in another time zone.
+  // Canceling it would lose it.
+  const staleIds = scheduledIds.filter(
+    (id) => id !== TEST_NOTIFICATION_ID && !expectedIds.has(id) && !recentKeys.has(getEventKey(id)),
+  );
+  for (const id of staleIds) {
+    await notifications.cancelNotification(id).catch(logger.logError);
   }
-  for (const notification of expectedNotifications) {
-    if (!scheduledIds.has(notification.id)) {
-      await notifications.scheduleNotification(notification);
-    }
+
+  // `denied` does not stop scheduling: the user can allow notifications without reopening the app.
+  if ((await notifications.getPermission()) === 'undetermined') {
+    return [];
   }
+  return scheduleEach(
+    services,
+    expectedNotifications.filter(({ id }) => shouldRescheduleAll || !scheduledIds.includes(id)),
+  );
 }

@@ -36,24 +36,32 @@ export const reminderSchema = v.object({
 });
 
 /**
- * The form edits `fireAt` as `date` and `time`. It rejects a past value only when that differs from
- * `savedFireAt`, so that an overdue reminder can be renamed.
+ * The form edits an occurrence as `date` and `time`. `savedSchedule` is the `{ occurrence, repeat }`
+ * that it opened with, or undefined for a new reminder. A past time is rejected only when it was
+ * changed, so that an overdue reminder can be renamed. An unchanged schedule outputs no `fireAt`.
  */
-export function createReminderFormSchema({ savedFireAt, getCurrentDateTime }) {
+export function createReminderFormSchema({ savedSchedule, getCurrentDateTime }) {
   function isAllowedDateTime({ date, time }) {
     const fireAt = joinDateTime(date, time);
-    return fireAt === savedFireAt || fireAt > getCurrentDateTime();
+    return fireAt === savedSchedule?.occurrence || fireAt > getCurrentDateTime();
+  }
+
+  function toReminderFields({ date, time, ...fields }) {
+    const fireAt = joinDateTime(date, time);
+    const isUnchanged =
+      fireAt === savedSchedule?.occurrence && fields.repeat === savedSchedule.repeat;
+    return isUnchanged ? fields : { ...fields, fireAt };
   }
 
   return v.pipe(
     v.object({
-      ...v.pick(reminderSchema, ['title', 'caseId']).entries,
+      ...v.pick(reminderSchema, ['title', 'caseId', 'repeat']).entries,
       date: dateSchema,
       time: timeSchema,
     }),
     v.forward(v.partialCheck([['date'], ['time']], isAllowedDateTime, 'reminders.pastTime'), [
       'time',
     ]),
-    v.transform(({ date, time, ...fields }) => ({ ...fields, fireAt: joinDateTime(date, time) })),
+    v.transform(toReminderFields),
   );
 }

@@ -25,6 +25,16 @@ test('a maximum date comes with a minimum before 1970', () => {
   expect(nativeProps.minimumDate.getFullYear()).toBe(1900);
 });
 
+test('a date of birth in 1952 is saved as 1952', () => {
+  const { onChange, nativeProps } = renderPicker({ maxDate: '2027-01-07' });
+  // Android raises a selection to the minimum, which is the epoch when only a maximum is given.
+  const clampedInstant = new Date(Math.max(new Date(1952, 2, 4, 12), nativeProps.minimumDate ?? 0));
+
+  nativeProps.onChange({ type: 'set' }, clampedInstant);
+
+  expect(onChange).toHaveBeenCalledWith('1952-03-04');
+});
+
 test('a selected date is read from its local fields', () => {
   const { onChange, nativeProps } = renderPicker();
 

@@ -1,0 +1,5 @@
+import { ReminderList } from '../../components/reminders/ReminderList.js';
+
+export default function RemindersRoute() {
+  return <ReminderList />;
+}

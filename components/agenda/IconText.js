@@ -1,0 +1,15 @@
+import { Icon } from '../ui/Icon.js';
+import { layoutStyles, Row } from '../ui/Layout.js';
+import { Text } from '../ui/Text.js';
+
+/** One line of secondary text after a small icon. */
+export function IconText({ icon, text, tone = 'muted' }) {
+  return (
+    <Row>
+      <Icon name={icon} size="small" tone={tone} />
+      <Text variant="secondary" tone={tone} style={layoutStyles.shrink}>
+        {text}
+      </Text>
+    </Row>
+  );
+}

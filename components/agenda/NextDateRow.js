@@ -1,0 +1,35 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useAgenda } from '../../hooks/agenda/useAgenda.js';
+import { groupEntries } from '../../lib/agenda/agendaGroups.js';
+import { formatCountdown, formatDateAndTime } from '../../lib/dates/dateText.js';
+import { getRecordRoute } from '../../lib/navigation/recordRoutes.js';
+import { joinDetails } from '../../lib/text/joinDetails.js';
+import { useToday } from '../../providers/ClockProvider.js';
+import { DetailRow } from '../ui/DetailRow.js';
+import { RoundButton } from '../ui/RoundButton.js';
+
+export function NextDateRow({ caseId }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const today = useToday();
+  const [entry] = groupEntries(useAgenda(caseId), today).upcoming;
+
+  if (entry === undefined) {
+    return <DetailRow label={t('agenda.nextDate.label')} value={t('agenda.nextDate.none')} />;
+  }
+  const { title, date, time, collection } = entry;
+  return (
+    <DetailRow
+      label={joinDetails([t('agenda.nextDate.label'), formatCountdown(date, today, t)])}
+      value={joinDetails([title, formatDateAndTime(date, time)])}
+    >
+      <RoundButton
+        variant="plain"
+        icon="chevron-right"
+        label={t('agenda.nextDate.open')}
+        onPress={() => router.push(getRecordRoute(collection, entry))}
+      />
+    </DetailRow>
+  );
+}

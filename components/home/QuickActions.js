@@ -1,0 +1,80 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useCaseChoice } from '../../hooks/agenda/useCaseChoice.js';
+import { SPACE } from '../../lib/design/metrics.js';
+import { CaseChoiceSheet } from '../agenda/CaseChoiceSheet.js';
+import { AddDocumentSheet } from '../documents/AddDocumentSheet.js';
+import { Card } from '../ui/Card.js';
+import { Icon } from '../ui/Icon.js';
+import { layoutStyles, Row } from '../ui/Layout.js';
+import { Text } from '../ui/Text.js';
+
+function ActionTile({ icon, title, onPress }) {
+  return (
+    <Card aria-label={title} style={styles.tile} onPress={onPress}>
+      <Icon name={icon} tone="accent" />
+      <Text variant="secondaryStrong" style={layoutStyles.centeredText}>
+        {title}
+      </Text>
+    </Card>
+  );
+}
+
+export function QuickActions() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { openInCase, sheetProps } = useCaseChoice();
+  const [isAddingDocument, setIsAddingDocument] = useState(false);
+
+  return (
+    <Row wraps style={styles.grid}>
+      <ActionTile
+        icon="bell"
+        title={t('reminders.add')}
+        onPress={() => router.push('/reminders/new')}
+      />
+      <ActionTile
+        icon="edit-3"
+        title={t('home.actions.addNote')}
+        onPress={() => openInCase((caseId) => `/cases/${caseId}/notes/new`)}
+      />
+      <ActionTile
+        icon="camera"
+        title={t('home.actions.addDocument')}
+        onPress={() => setIsAddingDocument(true)}
+      />
+      <ActionTile
+        icon="list"
+        title={t('home.actions.reminders')}
+        onPress={() => router.push('/reminders')}
+      />
+      <ActionTile
+        icon="hash"
+        title={t('home.actions.calculator')}
+        onPress={() => router.push('/calculator')}
+      />
+      <ActionTile
+        icon="file-text"
+        title={t('home.actions.documents')}
+        onPress={() => router.push('/documents')}
+      />
+      {sheetProps && <CaseChoiceSheet {...sheetProps} />}
+      {isAddingDocument && <AddDocumentSheet onClose={() => setIsAddingDocument(false)} />}
+    </Row>
+  );
+}
+
+// A tile is as wide as its title needs, so large text gets fewer than three columns.
+const styles = StyleSheet.create({
+  grid: { alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    minWidth: '31%',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: 0,
+    paddingVertical: SPACE.md,
+  },
+});

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { useOpenSystemSettings } from '../../hooks/reminders/useOpenSystemSettings.js';
+import { useAllRecords } from '../../hooks/useRecords.js';
+import { isActiveReminder } from '../../lib/reminders/notificationEvents.js';
+import {
+  useNotificationScheduler,
+  useNotificationStatus,
+} from '../../providers/NotificationsProvider.js';
+import { Banner } from '../ui/Banner.js';
+
+/** Says why reminders will not notify. It renders nothing when they will, or when none is open. */
+export function NotificationBanner() {
+  const { t } = useTranslation();
+  const scheduler = useNotificationScheduler();
+  const permission = useNotificationStatus((status) => status.permission);
+  const hasFailed = useNotificationStatus((status) => status.hasFailed);
+  const openSystemSettings = useOpenSystemSettings();
+  const hasActiveReminder = useAllRecords('reminders').some(isActiveReminder);
+
+  if (!hasActiveReminder) {
+    return null;
+  }
+  if (permission === 'denied' || permission === 'undetermined') {
+    // Restored reminders can precede the first prompt, and iOS has no setting to open before it.
+    const action =
+      permission === 'denied'
+        ? { title: t('reminders.alertsOff.openSettings'), onPress: openSystemSettings }
+        : { title: t('reminders.alertsOff.turnOn'), onPress: scheduler.requestPermission };
+    return (
+      <Banner
+        tone="warning"
+        icon="bell-off"
+        title={t('reminders.alertsOff.title')}
+        message={t('reminders.alertsOff.message')}
+        action={action}
+      />
+    );
+  }
+  if (hasFailed) {
+    return (
+      <Banner
+        tone="danger"
+        icon="bell-off"
+        title={t('reminders.failure.title')}
+        message={t('reminders.failure.message')}
+        action={{ title: t('common.tryAgain'), onPress: scheduler.reconcileSchedule }}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { completeMilestone, reopenMilestone } from '../../lib/milestones/milestoneOperations.js';
+import { useDoubleTapGuard } from '../agenda/useDoubleTapGuard.js';
+import { useCommitWithReminder } from '../reminders/useCommitWithReminder.js';
+import { useToast } from '../useToast.js';
+
+/** Returns `toggleMilestone(milestone)`, which completes one with Undo, or reopens a done one. */
+export function useToggleMilestone() {
+  const { t } = useTranslation();
+  const commit = useCommitWithReminder();
+  const showToast = useToast();
+  const runOnce = useDoubleTapGuard();
+
+  async function completeWithUndo(milestone) {
+    if (await commit(completeMilestone, milestone)) {
+      showToast({
+        message: t('agenda.completed', { title: milestone.name }),
+        action: { title: t('common.undo'), onPress: () => commit(reopenMilestone, milestone) },
+      });
+    }
+  }
+
+  return (milestone) =>
+    runOnce(() =>
+      milestone.state === 'done' ? commit(reopenMilestone, milestone) : completeWithUndo(milestone),
+    );
+}

@@ -1,0 +1,24 @@
+import { groupEntries } from '../agenda/agendaGroups.js';
+
+const IMPORTANT_TYPES = ['deadline', 'interview', 'appointment', 'document'];
+
+/** A step is important when it has a reminder, as the opening of a filing window does. */
+function isImportant({ type, reminder }) {
+  return type === 'step' ? reminder !== undefined : IMPORTANT_TYPES.includes(type);
+}
+
+/** Distributes agenda `entries` over the sections of Home, each to one section at most. */
+export function groupHomeEntries(entries, today) {
+  const { overdue, upcoming } = groupEntries(entries, today);
+  const nextEntry = upcoming.find(isImportant) ?? upcoming.find(({ type }) => type === 'step');
+  const listOthers = (collection) =>
+    upcoming.filter((entry) => entry.collection === collection && entry !== nextEntry);
+
+  return {
+    overdue,
+    nextEntry,
+    reminders: listOthers('reminders'),
+    milestones: listOthers('milestones'),
+    documents: listOthers('documents'),
+  };
+}

@@ -1,0 +1,38 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { listTimelineRows, sliceCurrentRows } from '../../../lib/milestones/milestoneLists.js';
+import { buildMilestone } from '../../support/records.js';
+
+const ROWS = listTimelineRows(
+  [
+    buildMilestone({ name: 'Card', date: null, order: 1 }),
+    buildMilestone({ name: 'Decision', date: null, order: 0 }),
+    buildMilestone({ name: 'Interview', date: '2027-03-04' }),
+    buildMilestone({ name: 'Biometrics', date: '2026-12-13', state: 'done' }),
+    buildMilestone({ name: 'Filed', date: '2026-11-01', state: 'done' }),
+  ],
+  '2027-01-07',
+);
+
+function listNames(rows) {
+  return rows.map(({ milestone }) => milestone.name);
+}
+
+test('the timeline lists done, then dated, then undated milestones', () => {
+  assert.deepEqual(listNames(ROWS), ['Filed', 'Biometrics', 'Interview', 'Decision', 'Card']);
+});
+
+test('days are counted only between done milestones', () => {
+  assert.deepEqual(
+    ROWS.map(({ elapsedDays }) => elapsedDays),
+    [null, 42, null, null, null],
+  );
+});
+
+test('the soonest planned milestone is the next one', () => {
+  assert.deepEqual(listNames(ROWS.filter(({ isNext }) => isNext)), ['Interview']);
+});
+
+test('the current rows start at the last done milestone', () => {
+  assert.deepEqual(listNames(sliceCurrentRows(ROWS, 3)), ['Biometrics', 'Interview', 'Decision']);
+});
