@@ -1,8 +1,5 @@
-import { useTranslation } from 'react-i18next';
-import { ScrollScreen } from '../../components/ui/ScrollScreen.js';
-import { TabHeader } from '../../components/ui/TabHeader.js';
+import { CalendarScreen } from '../../components/calendar/CalendarScreen.js';
 
 export default function CalendarRoute() {
-  const { t } = useTranslation();
-  return <ScrollScreen header={<TabHeader title={t('navigation.tabs.calendar')} />} />;
+  return <CalendarScreen />;
 }
