@@ -2,11 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useRetainedItemIds } from '../../hooks/checklists/useRetainedItemIds.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import {
-  listOpenItems,
-  listPreviewItems,
-  sortChecklistItems,
-} from '../../lib/checklists/checklistLists.js';
+import { listOpenItems, listPreviewItems } from '../../lib/checklists/checklistLists.js';
 import { CaseSection, PREVIEW_ROW_COUNT } from '../cases/CaseSection.js';
 import { AddTemplateButton } from '../templates/AddTemplateButton.js';
 import { EmptyRow } from '../ui/EmptyRow.js';
@@ -22,7 +18,7 @@ export function CaseChecklistSection({ caseId }) {
   const router = useRouter();
   const items = useRecords('checklistItems', caseId);
   const { retainedIds, retainItem } = useRetainedItemIds();
-  const listedItems = sortChecklistItems(listOpenItems(items, retainedIds));
+  const listedItems = listOpenItems(items, retainedIds);
   const listRoute = `/cases/${caseId}/checklist`;
 
   return (

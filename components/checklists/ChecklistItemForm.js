@@ -41,8 +41,10 @@ export function ChecklistItemForm({ caseRecord, item }) {
   const { id, caseId, done, documentId } = item;
 
   // Adding a document links and completes the stored item while this form is open.
-  useEffect(() => resetField('done', { defaultValue: done }), [done, resetField]);
-  useEffect(() => resetField('documentId', { defaultValue: documentId }), [documentId, resetField]);
+  useEffect(() => {
+    resetField('done', { defaultValue: done });
+    resetField('documentId', { defaultValue: documentId });
+  }, [documentId, done, resetField]);
 
   return (
     <FormScreen

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelectionFeedback } from '../../hooks/checklists/useSelectionFeedback.js';
 import { useCommit } from '../../hooks/useCommit.js';
 import { toggleChecklistItem } from '../../lib/checklists/checklistOperations.js';
@@ -18,6 +18,9 @@ import { Touchable } from '../ui/Touchable.js';
 import { DueDateBadge } from './DueDateBadge.js';
 import { LinkedDocumentButton } from './LinkedDocumentButton.js';
 
+// With less room than this, the thumbnail wraps below the text, so that words are not split.
+const MIN_TEXT_WIDTH = 110;
+
 /**
  * A checkbox, a button that shows `text` and opens the item, and the linked document.
  * `onToggle(item)` is called before the toggle is stored. Other props go to the button.
@@ -31,6 +34,7 @@ export const ChecklistItemRow = memo(function ChecklistItemRow({
 }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const { fontScale } = useWindowDimensions();
   const today = useToday();
   const commit = useCommit();
   const playSelectionFeedback = useSelectionFeedback();
@@ -50,28 +54,30 @@ export const ChecklistItemRow = memo(function ChecklistItemRow({
   return (
     <View style={styles.row}>
       <Checkbox label={text} isChecked={item.done} style={styles.checkbox} onPress={toggleItem} />
-      <Touchable
-        aria-label={buttonLabel}
-        style={styles.button}
-        onPress={() => router.navigate(getRecordRoute('checklistItems', item))}
-        {...buttonProps}
-      >
-        <Text tone={item.done ? 'muted' : 'default'} style={item.done && styles.doneText}>
-          {text}
-        </Text>
-        {subtitle && (
-          <Text variant="secondary" tone="muted" numberOfLines={1}>
-            {subtitle}
+      <View style={styles.content}>
+        <Touchable
+          aria-label={buttonLabel}
+          style={[styles.button, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+          onPress={() => router.navigate(getRecordRoute('checklistItems', item))}
+          {...buttonProps}
+        >
+          <Text tone={item.done ? 'muted' : 'default'} style={item.done && styles.doneText}>
+            {text}
           </Text>
-        )}
-        {(item.dueDate || item.isSample) && (
-          <Row wraps gap="xs" style={styles.badges}>
-            {item.dueDate && <DueDateBadge item={item} />}
-            <SampleBadge record={item} />
-          </Row>
-        )}
-      </Touchable>
-      {item.documentId && <LinkedDocumentButton documentId={item.documentId} />}
+          {subtitle && (
+            <Text variant="secondary" tone="muted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+          {(item.dueDate || item.isSample) && (
+            <Row wraps gap="xs" style={styles.badges}>
+              {item.dueDate && <DueDateBadge item={item} />}
+              <SampleBadge record={item} />
+            </Row>
+          )}
+        </Touchable>
+        {item.documentId && <LinkedDocumentButton documentId={item.documentId} />}
+      </View>
     </View>
   );
 });
@@ -79,7 +85,14 @@ export const ChecklistItemRow = memo(function ChecklistItemRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   checkbox: { alignSelf: 'stretch', paddingLeft: SPACE.xs },
-  button: { flex: 1, justifyContent: 'center', paddingVertical: SPACE.md },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+  },
+  button: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingVertical: SPACE.md },
   doneText: { textDecorationLine: 'line-through' },
   badges: { marginTop: SPACE.xs },
 });

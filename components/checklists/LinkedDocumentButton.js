@@ -30,6 +30,6 @@ export function LinkedDocumentButton({ documentId }) {
 }
 
 const styles = StyleSheet.create({
-  button: { marginLeft: SPACE.sm, marginVertical: SPACE.sm },
+  button: { marginVertical: SPACE.sm },
   thumbnail: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
 });

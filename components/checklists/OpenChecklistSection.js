@@ -9,7 +9,6 @@ import {
   countDoneItems,
   listOpenItems,
   listPreviewItems,
-  sortItemsByDueDate,
 } from '../../lib/checklists/checklistLists.js';
 import { Button } from '../ui/Button.js';
 import { EmptyRow } from '../ui/EmptyRow.js';
@@ -37,7 +36,7 @@ export function OpenChecklistSection() {
   const { t } = useTranslation();
   const router = useRouter();
   const { retainedIds, retainItem } = useRetainedItemIds();
-  const items = sortItemsByDueDate(listOpenItems(useAllRecords('checklistItems'), retainedIds));
+  const items = listOpenItems(useAllRecords('checklistItems'), retainedIds);
   const title = t('checklists.open.title');
 
   if (items.length === 0) {

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { notificationOffsetDaysSchema } from '../reminders/reminderSchema.js';
+import { collapseWhitespace } from '../search/textMatching.js';
 import {
   createRequiredTextSchema,
   flagSchema,
@@ -22,6 +23,7 @@ export const checklistItemSchema = v.object({
 });
 
 export const checklistItemFormSchema = v.object({
-  ...v.pick(checklistItemSchema, ['text', 'done', 'dueDate', 'documentId']).entries,
+  text: v.pipe(v.string(), v.transform(collapseWhitespace), checklistItemSchema.entries.text),
+  ...v.pick(checklistItemSchema, ['done', 'dueDate', 'documentId']).entries,
   notificationOffsetDays: v.nullable(notificationOffsetDaysSchema),
 });

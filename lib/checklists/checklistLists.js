@@ -1,13 +1,10 @@
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 
+const LAST_DATE = '9999-12-31';
+
 export function sortChecklistItems(items) {
   return sortBy(items, 'order');
-}
-
-/** Items with a due date come first, the soonest at the top. */
-export function sortItemsByDueDate(items) {
-  return sortBy(items, ['dueDate', 'order']);
 }
 
 /** Cases are in the order of their titles, and the items of each in checklist order. */
@@ -26,7 +23,25 @@ export function listOpenItems(items, retainedIds = []) {
   return items.filter((item) => !item.done || retainedIds.includes(item.id));
 }
 
-/** Returns the first of `items`. Done items do not count toward `maxOpenCount`. */
+function compareByDueDate(left, right) {
+  if (left.dueDate === right.dueDate) {
+    return left.order - right.order;
+  }
+  return (left.dueDate ?? LAST_DATE) < (right.dueDate ?? LAST_DATE) ? -1 : 1;
+}
+
+/**
+ * Returns the first of `items`: those with a due date, the soonest at the top, then the rest in
+ * checklist order. Done items do not count toward `maxOpenCount`. It runs on the items of every case
+ * after each toggle, so it selects in one pass instead of sorting them all.
+ */
 export function listPreviewItems(items, maxOpenCount) {
-  return items.slice(0, maxOpenCount + countDoneItems(items));
+  const maxCount = maxOpenCount + countDoneItems(items);
+  let previewItems = [];
+  for (const item of items) {
+    if (previewItems.length < maxCount || compareByDueDate(item, previewItems.at(-1)) < 0) {
+      previewItems = [...previewItems, item].sort(compareByDueDate).slice(0, maxCount);
+    }
+  }
+  return previewItems;
 }

@@ -1,4 +1,5 @@
 import partition from 'lodash/partition.js';
+import { collapseWhitespace } from '../search/textMatching.js';
 import { MAX_LINE_LENGTH } from '../storage/fieldSchemas.js';
 
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
@@ -44,7 +45,7 @@ function normalizeLine(line) {
   for (let markerCount = 0; markerCount < MAX_MARKER_COUNT; markerCount += 1) {
     text = removeMarker(text).replace(LEADING_INVISIBLE_PATTERN, '');
   }
-  return text.replace(/\s+/g, ' ').trimEnd();
+  return collapseWhitespace(text).trimEnd();
 }
 
 export function countLines(text) {

@@ -1,6 +1,6 @@
 // A line is one entry of a template: `{ id, collection, text, fields }`, where `fields` are the
 // initial fields of its record. No two lines share an `id`, even across templates.
-import deburr from 'lodash/deburr.js';
+import { normalizeSearchText } from '../search/textMatching.js';
 
 const TEMPLATE_COLLECTIONS = ['milestones', 'checklistItems'];
 
@@ -23,9 +23,7 @@ export function listTemplateLines(template) {
 
 /** Texts that differ only in letter case, accents, spacing or punctuation have the same key. */
 function getComparisonKey(text) {
-  return deburr(text.normalize('NFKD'))
-    .toLowerCase()
-    .replace(/[\s.,:()'‘’\u2010-\u2015-]/g, '');
+  return normalizeSearchText(text).replaceAll(' ', '');
 }
 
 /** Returns the `lines` that are not yet among the `milestones` and `checklistItems` of a case. */

@@ -26,6 +26,15 @@ test('the checklist shows the edited text after Save', async () => {
   expect(screen.getByRole('checkbox', { name: 'Old passport' })).toBeOnTheScreen();
 });
 
+test('a line break that is pasted into an item becomes a space', async () => {
+  const services = await openItemForm();
+
+  await enterText('Item', 'Old\r\npassport');
+  await pressButton('Save');
+
+  expect(readStoredRecords(services, 'checklistItems')).toMatchObject([{ text: 'Old passport' }]);
+});
+
 test('text above the limit names the limit', async () => {
   await openItemForm();
 

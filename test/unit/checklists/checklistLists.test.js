@@ -4,7 +4,6 @@ import {
   listOpenItems,
   listPreviewItems,
   sortItemsByCase,
-  sortItemsByDueDate,
 } from '../../../lib/checklists/checklistLists.js';
 import { buildCase, buildChecklistItem } from '../../support/records.js';
 
@@ -12,14 +11,24 @@ function listIds(items) {
   return items.map(({ id }) => id);
 }
 
-test('items with a due date sort first, the soonest at the top', () => {
+test('a preview starts with the items that have a due date, the soonest at the top', () => {
   const items = [
     buildChecklistItem({ id: 'undated' }),
     buildChecklistItem({ id: 'later', dueDate: '2027-05-01' }),
     buildChecklistItem({ id: 'sooner', dueDate: '2027-02-01' }),
   ];
 
-  assert.deepEqual(listIds(sortItemsByDueDate(items)), ['sooner', 'later', 'undated']);
+  assert.deepEqual(listIds(listPreviewItems(items, 3)), ['sooner', 'later', 'undated']);
+});
+
+test('a preview includes a due item from the end of a longer checklist', () => {
+  const items = [
+    buildChecklistItem({ id: 'b', order: 1 }),
+    buildChecklistItem({ id: 'a', order: 0 }),
+    buildChecklistItem({ id: 'due', order: 2, dueDate: '2027-02-01' }),
+  ];
+
+  assert.deepEqual(listIds(listPreviewItems(items, 2)), ['due', 'a']);
 });
 
 test('sorting by case keeps the items of one case together', () => {
