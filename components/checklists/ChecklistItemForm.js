@@ -17,6 +17,7 @@ import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
 import { Checkbox } from '../ui/Checkbox.js';
 import { Text } from '../ui/Text.js';
+import { ItemDocumentField } from './ItemDocumentField.js';
 
 const DEFAULT_OFFSET_DAYS = [1];
 
@@ -77,6 +78,9 @@ export function ChecklistItemForm({ caseRecord, item }) {
           dateName="dueDate"
           defaultOffsetDays={DEFAULT_OFFSET_DAYS}
         />
+      </Card>
+      <Card>
+        <ItemDocumentField control={control} item={item} />
       </Card>
       <Button
         variant="danger"
