@@ -7,6 +7,12 @@ function sortMilestones(milestones) {
   return sortBy(milestones, ['date', 'startTime', 'order']);
 }
 
+export function listUpcomingMilestones(milestones, today) {
+  return sortMilestones(
+    milestones.filter(({ state, date }) => state === 'planned' && date !== null && date >= today),
+  );
+}
+
 function countElapsedDays(previousMilestone, milestone) {
   return previousMilestone?.date && milestone.date
     ? countDaysBetween(previousMilestone.date, milestone.date)
