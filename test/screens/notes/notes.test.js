@@ -1,14 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildCase, buildNote } from '../../support/records.js';
 import { renderApp } from '../../support/renderApp.js';
 import { readStoredRecords } from '../../support/repository.js';
-import {
-  enterText,
-  pickDateOrTime,
-  pressButton,
-  pressControl,
-  setSwitch,
-} from '../../support/userActions.js';
+import { enterText, pickDateOrTime, pressButton, pressControl } from '../../support/userActions.js';
 
 const url = '/cases/case-1/notes';
 const records = {
@@ -30,7 +24,7 @@ test('a new note is saved with its type, an earlier date and its pin', async () 
   await enterText('Note', ' Spoke to an officer ');
   await pressControl('radio', 'Phone call');
   await pickDateOrTime('Date', '2026-12-24');
-  await setSwitch('Pin to top', true);
+  await act(async () => fireEvent(screen.getByLabelText('Pin to top'), 'valueChange', true));
   await pressButton('Save');
 
   expect(readStoredRecords(services, 'notes')).toMatchObject([
