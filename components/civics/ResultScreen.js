@@ -11,14 +11,11 @@ import { GuardedButton } from './LargeButton.js';
 import { QuestionSummary } from './QuestionSummary.js';
 import { ScoreCard } from './ScoreCard.js';
 
-function ResultActions({ result }) {
+function ResultActions({ missedIds, canPractice }) {
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack();
-  const { testVersion } = useCivicsTest();
-  // The same ids name other questions in another test version.
-  const canPractice = result.missedIds.length > 0 && result.testVersion === testVersion;
-  const practiceRoute = `/civics/practice?questionIds=${formatQuestionIds(result.missedIds)}`;
+  const practiceRoute = `/civics/practice?questionIds=${formatQuestionIds(missedIds)}`;
 
   return (
     <>
@@ -39,17 +36,29 @@ function ResultActions({ result }) {
 
 export function ResultScreen({ header, result }) {
   const { t } = useTranslation();
+  const router = useRouter();
+  const { testVersion } = useCivicsTest();
   const missedQuestions = findQuestions(listTestQuestions(result), result.missedIds);
+  // The same ids name other questions in another test version.
+  const canPractice = missedQuestions.length > 0 && result.testVersion === testVersion;
+  const openQuestion = ({ id }) => router.navigate(`/civics/study/${id}`);
 
   return (
-    <ScrollScreen header={header} footer={<ResultActions result={result} />}>
+    <ScrollScreen
+      header={header}
+      footer={<ResultActions missedIds={result.missedIds} canPractice={canPractice} />}
+    >
       <ScoreCard result={result} />
       {missedQuestions.length === 0 ? (
         <EmptyRow icon="check-circle" message={t('civics.result.noneMissed')} />
       ) : (
         <Section title={t('civics.result.missed')} count={missedQuestions.length}>
           {missedQuestions.map((question) => (
-            <QuestionSummary key={question.id} question={question} />
+            <QuestionSummary
+              key={question.id}
+              question={question}
+              onPress={canPractice ? () => openQuestion(question) : undefined}
+            />
           ))}
         </Section>
       )}

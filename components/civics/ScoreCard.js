@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { formatResultScope } from '../../lib/civics/quizResults.js';
 import { getInterviewRules } from '../../lib/civics/quizzes.js';
 import { MAX_HEADER_FONT_SCALE } from '../../lib/design/metrics.js';
-import { Badge } from '../ui/Badge.js';
 import { Card } from '../ui/Card.js';
 import { layoutStyles } from '../ui/Layout.js';
 import { Text } from '../ui/Text.js';
@@ -37,7 +36,11 @@ export function ScoreCard({ result }) {
         <Text tone="muted">{t('civics.result.correctAnswers')}</Text>
       </View>
       {result.quizMode === 'interview' && <InterviewOutcome result={result} />}
-      {scope && <Badge tone="information" icon="info" text={scope} />}
+      {scope && (
+        <Text variant="strong" tone="information" style={layoutStyles.centeredText}>
+          {scope}
+        </Text>
+      )}
       <Text variant="secondary" tone="muted" style={layoutStyles.centeredText}>
         {t('civics.result.disclaimer')}
       </Text>

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useCivicsTest } from '../../hooks/civics/useCivicsTest.js';
 import { useUndoableMark } from '../../hooks/civics/useUndoableMark.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { saveMark } from '../../lib/civics/markOperations.js';
 import { Button } from '../ui/Button.js';
 import { EmptyView } from '../ui/EmptyView.js';
-import { Row } from '../ui/Layout.js';
+import { layoutStyles, Row } from '../ui/Layout.js';
+import { RoundButton } from '../ui/RoundButton.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';
 import { StackHeader } from '../ui/StackHeader.js';
 import { GuardedButton } from './LargeButton.js';
@@ -34,18 +34,17 @@ function DeckEndScreen({ header }) {
 function PagingButtons({ index, onChange }) {
   const { t } = useTranslation();
   return (
-    <Row wraps>
-      <Button
-        variant="secondary"
-        title={t('civics.study.previous')}
+    <Row>
+      <RoundButton
+        icon="chevron-left"
+        label={t('civics.study.previous')}
         isDisabled={index === 0}
-        style={styles.button}
         onPress={() => onChange(index - 1)}
       />
       <Button
         variant="secondary"
         title={t('civics.study.next')}
-        style={styles.button}
+        style={layoutStyles.fill}
         onPress={() => onChange(index + 1)}
       />
     </Row>
@@ -96,5 +95,3 @@ export function StudyDeck({ questions, initialIndex }) {
     </QuestionScreen>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%' } });

@@ -5,7 +5,7 @@ import { listReviewQuestions } from './dailyReview.js';
 import { joinMemoryStates } from './memoryStates.js';
 import { findQuestions, listPracticeQuestions } from './questionBanks.js';
 
-export const QUIZ_QUESTION_COUNT = 10;
+const QUIZ_QUESTION_COUNT = 10;
 
 // FR Doc. 2025-18050. Both pass marks are 60 percent.
 const LONG_INTERVIEW_RULES = { maxQuestionCount: 20, passCount: 12, failCount: 9 };

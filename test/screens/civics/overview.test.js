@@ -111,6 +111,15 @@ test('Practice these asks the missed questions of a result', async () => {
   expect(screen.getByText('2 of 2')).toBeOnTheScreen();
 });
 
+test('a missed question of a result opens its card', async () => {
+  await openPrep({ quizResults: [buildQuizResult({ missedIds: [2, 7] })] });
+  await pressButton(/8 of 10/);
+
+  await pressButton(/No\. 7/);
+
+  expect(getCurrentQuestionId()).toBe(7);
+});
+
 test('the free-tier notice opens the Purchase screen', async () => {
   await openPrep();
 

@@ -41,7 +41,7 @@ test('automatic speech reads the next question', async () => {
   expect(speech.listQueuedUtterances()).toEqual([{ text: SPOKEN_QUESTION_7, rate: 1 }]);
 });
 
-test.each(['Stop', 'Next', 'Back'])('%s stops the speech', async (buttonName) => {
+test.each(['Stop', 'Next question', 'Back'])('%s stops the speech', async (buttonName) => {
   const { speech } = await listenToQuestion(7);
 
   await pressButton(buttonName);

@@ -65,7 +65,7 @@ test('Next moves to the following question of the list', async () => {
   await openHolidays();
   await pressButton(/No\. 127/);
 
-  await pressButton('Next');
+  await pressButton('Next question');
 
   expect(getCurrentQuestionId()).toBe(128);
 });
@@ -83,7 +83,7 @@ test('a mark in Study updates the memory state', async () => {
 test('Undo returns to the marked question after paging past others', async () => {
   await renderApp({ url: '/civics/study/2?questionIds=2,7,10' });
   await markQuestions('Right');
-  await pressButton('Next');
+  await pressButton('Next question');
 
   await pressButton('Undo last answer');
 
