@@ -19,6 +19,7 @@ export function SwitchRow({ icon, title, subtitle, value, isDisabled, onChange }
       subtitle={subtitle}
       accessory={
         <Switch
+          accessible
           accessibilityLabel={title}
           value={value}
           disabled={isDisabled}
