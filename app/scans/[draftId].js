@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { RecordGuard } from '../../components/navigation/RecordGuard.js';
 import { NoticeSavedScreen } from '../../components/scans/NoticeSavedScreen.js';
@@ -6,6 +6,9 @@ import { ScanFlow } from '../../components/scans/ScanFlow.js';
 import { useRecordById } from '../../hooks/useRecords.js';
 import { selectReviewableDraft, shouldOfferMilestone } from '../../lib/scans/scanDrafts.js';
 import { useRecordsSelector } from '../../providers/RecordsProvider.js';
+
+// From iOS 26, a swipe anywhere goes back by default. Here it drags a crop handle.
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export default function ScanRoute() {
   const { draftId } = useLocalSearchParams();
@@ -17,6 +20,7 @@ export default function ScanRoute() {
 
   return (
     <RecordGuard record={isNewNotice ? documentRecord : draft}>
+      <Stack.Screen options={SCREEN_OPTIONS} />
       {isNewNotice ? (
         <NoticeSavedScreen documentRecord={documentRecord} />
       ) : (

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { OWNER_TYPES } from '../../lib/documents/documentForm.js';
@@ -16,7 +17,7 @@ import { NameSuggestions } from './NameSuggestions.js';
 /** The fields of a `form` that `documentFormSchema` validates. */
 export function DocumentFields({ form }) {
   const { t } = useTranslation();
-  const { control } = form;
+  const { clearErrors, control } = form;
   const ownerType = useWatch({ control, name: 'ownerType' });
   const typeOptions = DOCUMENT_TYPES.map((value) => ({
     value,
@@ -26,6 +27,11 @@ export function DocumentFields({ form }) {
     value,
     label: t(`documents.ownerTypes.${value}`),
   }));
+
+  // An error on the hidden owner field would keep the Save button disabled.
+  useEffect(() => {
+    clearErrors(['caseId', 'profileId']);
+  }, [clearErrors, ownerType]);
 
   return (
     <>
@@ -45,18 +51,6 @@ export function DocumentFields({ form }) {
           label={t('documents.fields.type')}
           options={typeOptions}
         />
-        <DateField
-          control={control}
-          name="expiryDate"
-          label={t('documents.fields.expiryDate')}
-          placeholder={t('documents.fields.expiryPlaceholder')}
-          isOptional
-        />
-        <RemindMeField
-          control={control}
-          dateName="expiryDate"
-          defaultOffsetDays={EXPIRY_OFFSET_DAYS}
-        />
       </Card>
       <Card>
         <ChoiceField
@@ -69,8 +63,26 @@ export function DocumentFields({ form }) {
         {ownerType === 'case' ? (
           <CaseField control={control} isOptional />
         ) : (
-          <ProfileField control={control} label={t('documents.fields.profile')} />
+          <ProfileField
+            control={control}
+            label={t('documents.fields.profile')}
+            placeholder={t('documents.fields.profilePlaceholder')}
+          />
         )}
+      </Card>
+      <Card>
+        <DateField
+          control={control}
+          name="expiryDate"
+          label={t('documents.fields.expiryDate')}
+          placeholder={t('documents.fields.expiryPlaceholder')}
+          isOptional
+        />
+        <RemindMeField
+          control={control}
+          dateName="expiryDate"
+          defaultOffsetDays={EXPIRY_OFFSET_DAYS}
+        />
       </Card>
     </>
   );

@@ -7,6 +7,9 @@ import { EXPIRY_OFFSET_DAYS } from './expiry.js';
 
 export const OWNER_TYPES = ['case', 'profile'];
 
+// Unlike null, which the user can choose to mean no owner, this value fails validation.
+const UNSELECTED_ID = '';
+
 /** Common documents, by the type of their owner. Choosing one sets the name, type and owner type. */
 export const NAME_SUGGESTIONS = {
   profile: [
@@ -27,17 +30,25 @@ export const NAME_SUGGESTIONS = {
   ],
 };
 
+function createOwnerCheck(ownerType, fieldName) {
+  const isValid = (values) => values.ownerType !== ownerType || values[fieldName] !== UNSELECTED_ID;
+  const message = `documents.ownerRequired.${ownerType}`;
+  return v.forward(v.partialCheck([['ownerType'], [fieldName]], isValid, message), [fieldName]);
+}
+
 /** The form holds both a `caseId` and a `profileId`; `ownerType` selects the one that is saved. */
 export const documentFormSchema = v.pipe(
   v.object({
     name: documentSchema.entries.name,
     type: documentSchema.entries.type,
-    caseId: documentSchema.entries.caseId,
-    profileId: documentSchema.entries.profileId,
+    caseId: v.nullable(v.string()),
+    profileId: v.nullable(v.string()),
     expiryDate: documentSchema.entries.expiryDate,
     ownerType: v.picklist(OWNER_TYPES),
     notificationOffsetDays: v.nullable(notificationOffsetDaysSchema),
   }),
+  createOwnerCheck('case', 'caseId'),
+  createOwnerCheck('profile', 'profileId'),
   v.transform(({ ownerType, caseId, profileId, ...fields }) => ({
     ...fields,
     caseId: ownerType === 'case' ? caseId : null,
@@ -45,14 +56,14 @@ export const documentFormSchema = v.pipe(
   })),
 );
 
-/** Returns `preferredId` if that record exists, or else the id of the only real record, or null. */
+/** Returns `preferredId` if that record exists, or else the id of the only real record. */
 function chooseDefaultId(partitions, preferredId) {
   const records = listRecords(partitions);
   if (records.some(({ id }) => id === preferredId)) {
     return preferredId;
   }
   const realRecords = records.filter((record) => !record.isSample);
-  return realRecords.length === 1 ? realRecords[0].id : null;
+  return realRecords.length > 1 ? UNSELECTED_ID : (realRecords[0]?.id ?? null);
 }
 
 function getDefaultType({ profileId, checklistItemId }) {

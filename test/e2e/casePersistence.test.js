@@ -40,7 +40,7 @@ async function addChecklistItems(page) {
   for (const text of ['Bank statements', 'Lease']) {
     await fillTextField(page, 'New item', text);
     await clickButton(page, 'Add item');
-    await expect(page.getByRole('checkbox', { name: text })).toBeVisible();
+    await expect(page.getByRole('checkbox', { name: text, exact: true })).toBeVisible();
   }
   await clickButton(page, 'Back');
 }
@@ -90,8 +90,6 @@ test('a case and everything in it survive a reload', async ({ page }) => {
     'EAC******7890',
     'Fingerprints',
     'Called the contact center',
-    'Bank statements',
-    'Lease',
     'Tax return',
     'Check the mail',
   ];
@@ -101,4 +99,6 @@ test('a case and everything in it survive a reload', async ({ page }) => {
   const thumbnail = page.getByRole('button', { name: /Wedding photo/ }).locator('img');
   await thumbnail.scrollIntoViewIfNeeded();
   await expect(thumbnail).toHaveJSProperty('naturalWidth', 60);
+  await clickButton(page, 'See all: Checklist');
+  await expect(page.getByRole('checkbox', { name: 'Bank statements', exact: true })).toBeVisible();
 });

@@ -1,6 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
-import { acceptDisclaimer, chooseFiles, clickButton, fillTextField, getVisibleText, test } from '../support/browser.js';
+import {
+  acceptDisclaimer,
+  chooseFiles,
+  clickButton,
+  fillTextField,
+  getVisibleText,
+  test,
+} from '../support/browser.js';
 import { addExifSegment, createJpegBytes, readImageFixture } from '../support/fileContents.js';
 import { readScanPages } from '../support/pdfPages.js';
 
@@ -13,13 +20,19 @@ const CORNER_COLORS = [RED, GREEN, BLUE, BLACK];
 
 function createQuadrantPhoto(width = 600, height = 800) {
   const getColor = (x, y) => CORNER_COLORS[2 * Math.round(y) + Math.round(x)];
-  return { name: 'page.jpg', mimeType: 'image/jpeg', bytes: createJpegBytes({ width, height, getColor }) };
+  return {
+    name: 'page.jpg',
+    mimeType: 'image/jpeg',
+    bytes: createJpegBytes({ width, height, getColor }),
+  };
 }
 
 /** Rounds each channel to 0 or 255, which removes the error of JPEG compression. */
 function readCornerColors({ width, height, data }) {
   const pixelIndexes = [0, width - 1, width * (height - 1), width * height - 1];
-  return pixelIndexes.map((index) => [...data.subarray(4 * index, 4 * index + 3)].map((value) => 255 * Math.round(value / 255)));
+  return pixelIndexes.map((index) =>
+    [...data.subarray(4 * index, 4 * index + 3)].map((value) => 255 * Math.round(value / 255)),
+  );
 }
 
 async function startScan(page, sourceName, files) {
@@ -56,7 +69,9 @@ async function cropToTopLeft(page, fraction) {
   await clickButton(page, 'Apply crop');
 }
 
-test('page 1 rotated left and page 2 rotated right are both complete in the shared PDF', async ({ page }) => {
+test('page 1 rotated left and page 2 rotated right are both complete in the shared PDF', async ({
+  page,
+}) => {
   await startScan(page, 'Scan', [createQuadrantPhoto()]);
   await clickButton(page, 'Rotate left');
   await chooseFiles(page, 'Scan next page', [createQuadrantPhoto()]);
@@ -65,7 +80,10 @@ test('page 1 rotated left and page 2 rotated right are both complete in the shar
 
   const pages = await saveAndReadSharedPages(page);
 
-  expect(pages.map(({ image }) => [image.width, image.height])).toEqual([[800, 600], [800, 600]]);
+  expect(pages.map(({ image }) => [image.width, image.height])).toEqual([
+    [800, 600],
+    [800, 600],
+  ]);
   expect(pages.map(({ image }) => readCornerColors(image))).toEqual([
     [GREEN, BLACK, RED, BLUE],
     [BLUE, RED, BLACK, GREEN],
@@ -83,7 +101,9 @@ test('a crop dragged on a rotated page keeps only the selected region', async ({
   expect(image.width / 800).toBeCloseTo(0.4, 1);
 });
 
-test('a photo with EXIF rotation is stored upright, without its EXIF and GPS data', async ({ page }) => {
+test('a photo with EXIF rotation is stored upright, without its EXIF and GPS data', async ({
+  page,
+}) => {
   const photo = createQuadrantPhoto();
   await startScan(page, 'Photo library', [{ ...photo, bytes: addExifSegment(photo.bytes) }]);
 

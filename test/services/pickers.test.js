@@ -1,5 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { getPendingResultAsync, launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { pickers } from '../../services/pickers.js';
 
@@ -31,11 +36,16 @@ test('the photo library allows several photos in the order of selection', async 
 
   await pickers.pickPhotos();
 
-  expect(launchImageLibraryAsync).toHaveBeenCalledWith(expect.objectContaining({ allowsMultipleSelection: true, orderedSelection: true }));
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ allowsMultipleSelection: true, orderedSelection: true }),
+  );
 });
 
 test('a file with a null size and MIME type is returned', async () => {
-  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: URI, name: 'NOTICE.PDF', size: null, mimeType: null }] });
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: URI, name: 'NOTICE.PDF', size: null, mimeType: null }],
+  });
 
   expect(await pickers.pickFiles()).toEqual([{ uri: URI, name: 'NOTICE.PDF' }]);
 });

@@ -12,14 +12,14 @@ const records = {
   profiles: [buildProfile({ id: 'profile-2', name: 'Luis Silva' }), buildProfile()],
 };
 
-async function openAddSheet() {
-  const services = await renderApp({ url: LIST_URL, records });
+async function openAddSheet(url = LIST_URL) {
+  const services = await renderApp({ url, records });
   await pressButton('Add document');
   return services;
 }
 
-async function scanAndOpenDetails() {
-  const services = await openAddSheet();
+async function scanAndOpenDetails(url) {
+  const services = await openAddSheet(url);
   services.pickers.queueSelection(createPhotos(1));
   await pressButton('Scan');
   await pressButton('Continue');
@@ -116,6 +116,25 @@ test('the Passport suggestion saves an ID that belongs to the person of the case
   expect(readStoredRecords(services, 'documents')).toMatchObject([
     { name: 'Passport', type: 'id', caseId: null, profileId: 'profile-1' },
   ]);
+});
+
+test('with several people and no case, a passport is not saved until its person is chosen', async () => {
+  await scanAndOpenDetails('/documents');
+  await pressControl('radio', 'Passport');
+
+  await pressButton('Save');
+
+  expect(screen.getByText(/Choose the person/)).toBeOnTheScreen();
+});
+
+test('switching to a case clears the error about the person', async () => {
+  await scanAndOpenDetails('/documents');
+  await pressControl('radio', 'Passport');
+  await pressButton('Save');
+
+  await pressControl('radio', 'A case');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
 });
 
 test('an expiry date turns on reminders at 180, 90 and 30 days', async () => {

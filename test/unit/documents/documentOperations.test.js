@@ -55,3 +55,15 @@ test('deleting a document clears the link of its milestone', async () => {
 
   assert.equal(listCollection('milestones')[0].documentId, null);
 });
+
+test('archiving an expired document completes its reminder', async () => {
+  const { repository, listCollection } = await seedRepository({
+    cases: [buildCase()],
+    documents: [buildDocument({ expiryDate: '2026-01-01' })],
+  });
+  await repository.commit(saveDocument, { ...REFERENCE, values: { notificationOffsetDays: [30] } });
+
+  await repository.commit(saveDocument, { ...REFERENCE, values: { isArchived: true } });
+
+  assert.equal(listCollection('reminders')[0].done, true);
+});
