@@ -5,6 +5,7 @@ import { useToast } from '../../hooks/useToast.js';
 import { getRecordRoute } from '../../lib/navigation/recordRoutes.js';
 import { shouldOfferMilestone } from '../../lib/scans/scanDrafts.js';
 import { joinDetails } from '../../lib/text/joinDetails.js';
+import { useOverlayStore } from '../../providers/OverlayProvider.js';
 import { DocumentFields } from '../documents/DocumentFields.js';
 import { SubmitButton } from '../forms/SubmitButton.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';
@@ -15,6 +16,7 @@ export function DetailsStep({ draft, form }) {
   const { t } = useTranslation();
   const router = useRouter();
   const showToast = useToast();
+  const overlayStore = useOverlayStore();
   const saveAsDocument = useSaveDraft(draft);
   const pageCount = draft.pdf ? draft.pdf.pageCount : draft.pages.length;
   const subtitle = joinDetails([
@@ -23,8 +25,11 @@ export function DetailsStep({ draft, form }) {
   ]);
 
   async function saveAndConfirm(details) {
-    await saveAsDocument(details);
-    if (!shouldOfferMilestone(draft, details)) {
+    const previousToast = overlayStore.getState().toast;
+    const isSaved = await saveAsDocument(details);
+    // A warning that alerts are off matters more than the confirmation.
+    const hasNewToast = overlayStore.getState().toast !== previousToast;
+    if (isSaved && !hasNewToast && !shouldOfferMilestone(draft, details)) {
       const openDocument = () => router.navigate(getRecordRoute('documents', draft));
       showToast({
         message: t('documents.saved.message'),

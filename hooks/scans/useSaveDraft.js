@@ -1,20 +1,10 @@
 import { saveDraft } from '../../lib/scans/draftEditing.js';
-import { useRequestNotificationPermission } from '../../providers/NotificationsProvider.js';
-import { useRepository } from '../../providers/RecordsProvider.js';
 import { useServices } from '../../providers/ServicesContext.js';
-import { useErrorReporter } from '../useErrorReporter.js';
+import { useCommitWithReminder } from '../reminders/useCommitWithReminder.js';
 
-/** Returns `saveAsDocument(details)`, which rejects if nothing was stored. */
+/** Returns `saveAsDocument(details)`, which resolves to whether the document was stored. */
 export function useSaveDraft(draft) {
   const services = useServices();
-  const repository = useRepository();
-  const reportError = useErrorReporter();
-  const requestPermission = useRequestNotificationPermission();
-
-  return async (details) => {
-    await saveDraft(services, repository, { draft, details });
-    if (details?.expiryDate && details.notificationOffsetDays) {
-      await requestPermission().catch(reportError);
-    }
-  };
+  const commitWithReminder = useCommitWithReminder();
+  return (details) => saveDraft(services, commitWithReminder, { draft, details });
 }

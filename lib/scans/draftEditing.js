@@ -54,14 +54,18 @@ function getScanFields(pages, thumbnail) {
   };
 }
 
-/** Saves `draft` as a document. `details` are form values, omitted for an edit of a saved scan. */
-export function saveDraft(services, repository, { draft, details }) {
+/**
+ * Saves `draft` as a document. `details` are form values, omitted for an edit of a saved scan.
+ * Like `commit(operation, input)`, it resolves to whether the change was stored.
+ */
+export async function saveDraft(services, commit, { draft, details }) {
   const { id, caseId, pages, pdf } = draft;
-  return runWithFileRollback(services.files, async (trackFile) => {
-    const fileFields = pdf
-      ? getPdfFields(pdf)
-      : getScanFields(pages, trackFile(await storeThumbnail(services, pages[0].path)));
-    const values = { ...details, ...fileFields };
-    await repository.commit(convertDraftToDocument, { id, caseId, values });
-  });
+  const thumbnail = pdf ? null : await storeThumbnail(services, pages[0].path);
+  const fileFields = pdf ? getPdfFields(pdf) : getScanFields(pages, thumbnail);
+  const values = { ...details, ...fileFields };
+  const isSaved = await commit(convertDraftToDocument, { id, caseId, values });
+  if (!isSaved && thumbnail) {
+    await services.files.deleteFile(thumbnail.path);
+  }
+  return isSaved;
 }

@@ -28,6 +28,11 @@ export async function createScanFixture({ records, draftFields } = {}) {
   const { services, repository, listCollection } = fixture;
   const draft = createDraft({ id: 'scan-1', caseId: 'case-1', ...draftFields });
   const getDraft = () => listCollection('drafts')[0];
+  const tryCommit = (operation, input) =>
+    repository.commit(operation, input).then(
+      () => true,
+      () => false,
+    );
 
   return {
     ...fixture,
@@ -43,7 +48,7 @@ export async function createScanFixture({ records, draftFields } = {}) {
     },
 
     async saveAsDocument(details = { name: 'Receipt notice', type: 'notice' }) {
-      await saveDraft(services, repository, { draft: getDraft(), details });
+      await saveDraft(services, tryCommit, { draft: getDraft(), details });
       return listCollection('documents').at(-1);
     },
   };
