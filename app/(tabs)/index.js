@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { UnfinishedScanBanner } from '../../components/documents/UnfinishedScanBanner.js';
 import { HomeContent } from '../../components/home/HomeContent.js';
 import { NotificationBanner } from '../../components/reminders/NotificationBanner.js';
 import { Button } from '../../components/ui/Button.js';
@@ -36,6 +37,7 @@ export default function HomeRoute() {
       }
     >
       <NotificationBanner />
+      <UnfinishedScanBanner />
       {hasCases || hasOtherRecords ? (
         <HomeContent hasCases={hasCases} />
       ) : (

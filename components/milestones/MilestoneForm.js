@@ -8,6 +8,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { getSavedMilestoneValues } from '../../lib/milestones/milestoneDefaults.js';
 import { deleteMilestone, saveMilestone } from '../../lib/milestones/milestoneOperations.js';
 import { MILESTONE_STATES, milestoneFormSchema } from '../../lib/milestones/milestoneSchema.js';
+import { LinkedDocumentField } from '../documents/LinkedDocumentField.js';
 import { ChoiceField } from '../forms/ChoiceField.js';
 import { FormScreen } from '../forms/FormScreen.js';
 import { TextField } from '../forms/TextField.js';
@@ -50,6 +51,11 @@ export function MilestoneForm({ caseRecord, milestone, initialValues }) {
           name="name"
           label={t('milestones.fields.name')}
           placeholder={t(`milestones.namePlaceholders.${type}`)}
+        />
+        <LinkedDocumentField
+          control={control}
+          caseId={caseRecord.id}
+          label={t('milestones.fields.document')}
         />
       </Card>
       <MilestoneDateFields control={control} />
