@@ -1,7 +1,7 @@
 import { makeStyles } from '@rneui/themed';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useMaskText } from '../../hooks/identifiers/useMaskText.js';
 import { countDaysBetween } from '../../lib/dates/calendarDates.js';
 import { formatDateAndTime } from '../../lib/dates/dateText.js';
@@ -16,6 +16,11 @@ import { Card } from '../ui/Card.js';
 import { Column, Row } from '../ui/Layout.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
+
+const COUNTDOWN_SIZE = 84;
+
+// With less room than this at the default text size, the title moves below the countdown.
+const MIN_TITLE_WIDTH = 140;
 
 function Countdown({ dayCount }) {
   const { t } = useTranslation();
@@ -48,6 +53,7 @@ export function NextDateCard({ entry, onToggle }) {
   const { t } = useTranslation();
   const router = useRouter();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const maskText = useMaskText();
   const dayCount = countDaysBetween(useToday(), entry.date);
   const { type, date, time, documentId } = entry;
@@ -61,7 +67,7 @@ export function NextDateCard({ entry, onToggle }) {
       >
         <Row wraps gap="md" style={styles.summary}>
           <Countdown dayCount={dayCount} />
-          <Column gap="xs" style={styles.titles}>
+          <Column gap="xs" style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
             <Row wraps>
               <Text variant="label" tone="accent">
                 {t(`agenda.types.${type}`)}
@@ -88,14 +94,11 @@ export function NextDateCard({ entry, onToggle }) {
   );
 }
 
-const COUNTDOWN_SIZE = 84;
-const MIN_TITLE_WIDTH = 160;
-
 const useStyles = makeStyles(({ colors }) => ({
   card: { borderColor: colors.outline.accent, backgroundColor: colors.tint.accent },
   content: { gap: SPACE.xs },
   summary: { marginBottom: SPACE.sm },
-  titles: { flex: 1, minWidth: MIN_TITLE_WIDTH },
+  titles: { flexGrow: 1, flexShrink: 1 },
   countdown: {
     minWidth: COUNTDOWN_SIZE,
     minHeight: COUNTDOWN_SIZE,

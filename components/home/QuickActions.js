@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useCaseChoice } from '../../hooks/agenda/useCaseChoice.js';
 import { SPACE } from '../../lib/design/metrics.js';
 import { CaseChoiceSheet } from '../agenda/CaseChoiceSheet.js';
@@ -11,9 +11,14 @@ import { Icon } from '../ui/Icon.js';
 import { layoutStyles, Row } from '../ui/Layout.js';
 import { Text } from '../ui/Text.js';
 
+// The window width, at the default text size, from which three titles fit in a row.
+const THREE_COLUMN_MIN_WIDTH = 350;
+
 function ActionTile({ icon, title, onPress }) {
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale >= THREE_COLUMN_MIN_WIDTH ? '30%' : '45%';
   return (
-    <Card aria-label={title} style={styles.tile} onPress={onPress}>
+    <Card aria-label={title} style={[styles.tile, { flexBasis }]} onPress={onPress}>
       <Icon name={icon} tone="accent" />
       <Text variant="secondaryStrong" style={layoutStyles.centeredText}>
         {title}
@@ -66,12 +71,10 @@ export function QuickActions() {
   );
 }
 
-// A tile is as wide as its title needs, so large text gets fewer than three columns.
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
-    minWidth: '31%',
     alignItems: 'center',
     gap: SPACE.xs,
     paddingHorizontal: 0,
