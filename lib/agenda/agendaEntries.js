@@ -4,9 +4,9 @@
 // - `reminder` is the linked or standalone reminder, or undefined.
 // - `occurrence` is the date-time that completing a standalone reminder completes.
 // - `snoozedUntil` is null unless it is in the future.
+import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import max from 'lodash/max.js';
-import sortBy from 'lodash/sortBy.js';
 import { joinDateTime, splitDateTime } from '../dates/calendarDates.js';
 import { COLLECTION_BY_TYPE, getDatedFields } from '../reminders/linkedReminders.js';
 import { getCurrentOccurrence } from '../reminders/recurrence.js';
@@ -17,8 +17,12 @@ export function isDateOverdue({ type, date, isDone }, today) {
   return !isDone && type !== 'step' && date !== null && date < today;
 }
 
+/** Sorts the date-times natively, since a comparator function is slow without a JIT. */
 export function sortEntries(entries) {
-  return sortBy(entries, ({ date, time }) => joinDateTime(date, time ?? ''));
+  const entriesByDateTime = groupBy(entries, ({ date, time }) => joinDateTime(date, time ?? ''));
+  return Object.keys(entriesByDateTime)
+    .sort()
+    .flatMap((dateTime) => entriesByDateTime[dateTime]);
 }
 
 function getActiveSnooze(reminder, currentDateTime) {
@@ -45,7 +49,6 @@ function createDatedEntry(state, { recordType, record, reminder }, currentDateTi
   const isMilestone = recordType === 'milestone';
   const type = isMilestone ? record.type : recordType;
   return {
-    ...getRecordFields(state, record),
     collection: COLLECTION_BY_TYPE[recordType],
     type,
     title,
@@ -57,6 +60,7 @@ function createDatedEntry(state, { recordType, record, reminder }, currentDateTi
     isOverdue: isDateOverdue({ type, date, isDone }, splitDateTime(currentDateTime).date),
     reminder,
     snoozedUntil: getActiveSnooze(reminder, currentDateTime),
+    ...getRecordFields(state, record),
   };
 }
 
@@ -65,8 +69,6 @@ function createReminderEntry(state, reminder, currentDateTime) {
   const occurrence = getCurrentOccurrence(reminder, currentDateTime);
   const dueDateTime = max([occurrence, reminder.snoozedUntil]);
   return {
-    ...getRecordFields(state, reminder),
-    ...splitDateTime(dueDateTime),
     collection: 'reminders',
     type: 'reminder',
     title: reminder.title,
@@ -75,6 +77,8 @@ function createReminderEntry(state, reminder, currentDateTime) {
     isOverdue: !reminder.done && dueDateTime <= currentDateTime,
     reminder,
     snoozedUntil: getActiveSnooze(reminder, currentDateTime),
+    ...splitDateTime(dueDateTime),
+    ...getRecordFields(state, reminder),
   };
 }
 

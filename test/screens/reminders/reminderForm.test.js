@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices.js';
 import { createFakeNotifications } from '../../../dev/fakes/notifications.js';
 import { listScheduledTimes } from '../../support/notifications.js';
-import { buildReminder } from '../../support/records.js';
+import { buildCase, buildReminder } from '../../support/records.js';
 import { renderApp } from '../../support/renderApp.js';
 import { readStoredRecords } from '../../support/repository.js';
 import { enterText, pickDateOrTime, pressButton, pressControl } from '../../support/userActions.js';
@@ -79,4 +79,30 @@ test('renaming an overdue repeating reminder keeps its first occurrence', async 
   expect(readStoredRecords(services, 'reminders')).toEqual([
     { ...reminder, title: 'Check the bulletin' },
   ]);
+});
+
+test('a reminder can move to another case', async () => {
+  const cases = [buildCase(), buildCase({ id: 'case-2', title: 'Work permit' })];
+  const services = await renderApp({
+    url: '/reminders/reminder-1',
+    records: { cases, reminders: [buildReminder()] },
+  });
+  await pressButton('Case');
+  await pressControl('radio', /Work permit/);
+
+  await pressButton('Save');
+
+  expect(readStoredRecords(services, 'reminders')).toMatchObject([{ caseId: 'case-2' }]);
+});
+
+test('deleting a reminder cancels its notification', async () => {
+  const services = await openNewReminder();
+  await pressButton('Save');
+  await pressButton(/^Check the mail/);
+
+  await pressButton('Delete reminder');
+  await pressButton('Delete');
+
+  expect(screen.getByText('No reminders yet')).toBeOnTheScreen();
+  expect(listScheduledTimes(services)).toEqual([]);
 });

@@ -1,0 +1,25 @@
+import { expect } from '@playwright/test';
+import {
+  acceptDisclaimer,
+  clickButton,
+  fillTextField,
+  pickDateOrTime,
+  test,
+} from '../support/browser.js';
+
+test('a missed deadline is overdue on Home after a restart', async ({ page }) => {
+  await acceptDisclaimer(page);
+  await clickButton(page, 'Add case');
+  await fillTextField(page, 'Title', 'Green card');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Add milestone');
+  await page.getByRole('radio', { name: 'Deadline' }).click();
+  await fillTextField(page, 'Name', 'Send evidence');
+  await pickDateOrTime(page, 'Date', '2020-03-04');
+  await clickButton(page, 'Save');
+  await expect(page.getByText('1 date is overdue')).toBeVisible();
+
+  await page.goto('/');
+
+  await expect(page.getByRole('button', { name: /^Send evidence/ })).toContainText('Overdue');
+});
