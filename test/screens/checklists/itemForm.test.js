@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { renderChecklist } from '../../support/checklists.js';
 import { buildCase, buildDocument } from '../../support/records.js';
 import { renderApp } from '../../support/renderApp.js';
@@ -59,6 +60,16 @@ test('a due date shows on the row', async () => {
   await pressButton('Save');
 
   expect(screen.getByText('Due Mar 4, 2027')).toBeOnTheScreen();
+});
+
+test('a due date adds the item to the agenda', async () => {
+  await openItemForm();
+  await pickDateOrTime('Due date', '2027-01-20');
+  await pressButton('Save');
+
+  await act(async () => router.push('/agenda'));
+
+  expect(screen.getByText('Passport')).toBeOnTheScreen();
 });
 
 test('Remind me stores a reminder that is linked to the item', async () => {
