@@ -201,3 +201,18 @@ test('declining the milestone returns to a list that shows the notice', async ()
   expect(screen).toHavePathname(LIST_URL);
   expect(screen.getByRole('button', { name: /Receipt notice/ })).toBeOnTheScreen();
 });
+
+test('on the day of its appointment, a scanned notice opens from Home with one tap', async () => {
+  const services = await scanAndOpenDetails('/');
+  await pressControl('radio', 'Biometrics notice');
+  await pressButton('Save');
+  await pressButton('Add appointment');
+  await enterText('Name', 'Biometrics');
+  await pickDateOrTime('Date', '2027-01-07');
+  await pressButton('Save');
+
+  await pressButton(/^Open.*notice/i);
+
+  const [{ id }] = readStoredRecords(services, 'documents');
+  expect(screen).toHavePathname(`/documents/${id}`);
+});
