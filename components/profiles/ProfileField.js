@@ -6,7 +6,7 @@ import { SelectField } from '../forms/SelectField.js';
 import { NewProfileSheet } from './NewProfileSheet.js';
 
 /** Edits the `profileId` of a form, and can create the profile. */
-export function ProfileField({ control, label }) {
+export function ProfileField({ control, label, placeholder }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'profileId' });
   const [isCreating, setIsCreating] = useState(false);
@@ -22,6 +22,7 @@ export function ProfileField({ control, label }) {
         control={control}
         name="profileId"
         label={label}
+        placeholder={placeholder}
         icon="user"
         options={[{ value: null, label: t('profiles.none') }, ...profileOptions]}
         extraActions={[

@@ -7,6 +7,11 @@ import { images } from '../../services/images.js';
 import { logger } from '../../services/logger.js';
 import { speech } from '../../services/speech.js';
 import { createFakeBilling } from '../fakes/billing.js';
+import { createFakeDeviceAuthentication } from '../fakes/deviceAuthentication.js';
+import { createFakeNetwork } from '../fakes/network.js';
+import { createFakePrinting } from '../fakes/printing.js';
+import { createFakeRulesFeed } from '../fakes/rulesFeed.js';
+import { createFakeScreenPrivacy } from '../fakes/screenPrivacy.js';
 import { fakeAppearance, fakeScreenReader } from '../fakes/systemInterface.js';
 import { browserDateTimePicker } from './browserDateTimePicker.js';
 import { createBrowserFiles } from './browserFiles.js';
@@ -32,15 +37,22 @@ export function createPreviewServices(query) {
     clock,
     crypto,
     dateTimePicker: browserDateTimePicker,
+    deviceAuthentication: createFakeDeviceAuthentication({
+      outcome: query.get('authentication') ?? 'success',
+    }),
     files,
     haptics,
     images,
     keyValueStorage: createBrowserKeyValueStorage(query),
     links: browserLinks,
     logger,
+    network: createFakeNetwork({ isOffline: query.get('network') === 'offline' }),
     notifications: createBrowserNotifications(query),
     PdfView: BrowserPdfView,
     pickers: createBrowserPickers(query),
+    printing: createFakePrinting(files),
+    rulesFeed: createFakeRulesFeed({ outcome: query.get('feed') ?? 'list' }),
+    screenPrivacy: createFakeScreenPrivacy(),
     screenReader: fakeScreenReader,
     secureStorage: browserSecureStorage,
     sharing: createBrowserSharing(files),

@@ -5,9 +5,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import * as v from 'valibot';
 import { timestampSchema } from '../storage/fieldSchemas.js';
-
-const ENTITLEMENT_KEY = 'entitlement';
-const SIGNING_SECRET_KEY = 'entitlementSecret';
+import { ENTITLEMENT_KEY, SIGNING_SECRET_KEY } from '../storage/secureKeys.js';
 
 const serializedEntitlementSchema = v.pipe(
   v.string(),

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { flagSchema } from '../storage/fieldSchemas.js';
+import { flagSchema, timestampSchema } from '../storage/fieldSchemas.js';
 
 export const SETTINGS_ID = 'settings';
 export const THEME_PREFERENCES = ['system', 'light', 'dark'];
@@ -8,4 +8,8 @@ export const settingsSchema = v.object({
   id: v.literal(SETTINGS_ID),
   disclaimerAccepted: flagSchema,
   theme: v.optional(v.picklist(THEME_PREFERENCES), 'system'),
+  crashReports: flagSchema,
+  sampleLoaded: flagSchema,
+  lastBackupAt: v.nullish(timestampSchema, null),
+  isBackupNoticeDismissed: flagSchema,
 });

@@ -1,0 +1,9 @@
+export function createFakeScreenPrivacy() {
+  let isEnabled = false;
+  return {
+    isEnabled: () => isEnabled,
+    async setEnabled(value) {
+      isEnabled = value;
+    },
+  };
+}
