@@ -11,6 +11,7 @@ import { scanDraftSchema } from '../documents/scanDraftSchema.js';
 import { milestoneSchema } from '../milestones/milestoneSchema.js';
 import { noteDraftSchema } from '../notes/noteDraftSchema.js';
 import { noteSchema } from '../notes/noteSchema.js';
+import { prepCardSchema } from '../prepCards/prepCardSchema.js';
 import { profileSchema } from '../profiles/profileSchema.js';
 import { reminderSchema } from '../reminders/reminderSchema.js';
 import { settingsSchema } from '../settings/settingsSchema.js';
@@ -23,6 +24,7 @@ export const SCHEMA_BY_COLLECTION = {
   documents: documentSchema,
   reminders: reminderSchema,
   notes: noteSchema,
+  prepCards: prepCardSchema,
   drafts: v.variant('draftType', [scanDraftSchema, noteDraftSchema]),
   settings: settingsSchema,
   civicsSettings: civicsSettingsSchema,
@@ -39,6 +41,7 @@ export const CASE_CONTENT_COLLECTIONS = [
   'documents',
   'reminders',
   'notes',
+  'prepCards',
 ];
 
 export function createEmptyState() {

@@ -51,6 +51,13 @@ export const buildNote = createBuilder('notes', {
   text: 'Called the contact center',
 });
 
+export const buildPrepCard = createBuilder('prepCards', {
+  id: 'card-1',
+  caseId: CASE_ID,
+  question: 'Where did you meet?',
+  answer: 'At a wedding in Austin',
+});
+
 export const buildReminder = createBuilder('reminders', {
   id: 'reminder-1',
   caseId: CASE_ID,
