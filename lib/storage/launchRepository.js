@@ -1,6 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { recoverInterruptedCapture } from '../scans/capture.js';
+import { resumeDeletion } from './deleteAllData.js';
 import { deleteOrphanedFiles, deleteReleasedFiles } from './fileCleanup.js';
+import { startSnapshots } from './snapshots.js';
 
 // An app that receives a shared file can read it long after the share sheet has closed.
 const SHARED_COPY_LIFETIME_MS = millisecondsInHour;
@@ -16,6 +18,8 @@ export async function launchRepository(repository, services) {
   if (repository.statusStore.getState() !== 'ready') {
     return;
   }
+  startSnapshots(repository, services);
+  await resumeDeletion(repository, services).catch(logger.logError);
   await deleteOrphanedFiles(files, repository).catch(logger.logError);
   // The photo of an interrupted capture is in a library's cache, so recovery comes first.
   await recoverInterruptedCapture(services, repository).catch(logger.logError);

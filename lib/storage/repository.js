@@ -116,6 +116,13 @@ export function createRepository(services) {
      */
     commit: (operation, input) => enqueueTask(commitOperation, operation, input),
 
+    /**
+     * Runs `task({ commit, flushJournal })` with no other commit or task between its steps. The task
+     * must use the `commit` that it receives: the repository's own would wait for the task to end.
+     */
+    runExclusiveTask: (task) =>
+      enqueueTask(task, { commit: commitOperation, flushJournal: applyPendingPlan }),
+
     /** The async `listener` runs inside the commit queue, so it must not await a commit. */
     subscribeToCommits(listener) {
       commitListeners.add(listener);

@@ -43,3 +43,7 @@ export function listRecords(partitions) {
 export function getNextOrder(records) {
   return records.reduce((nextOrder, record) => Math.max(nextOrder, record.order + 1), 0);
 }
+
+export function isStateEmpty(state) {
+  return Object.values(state).every((partitions) => Object.keys(partitions).length === 0);
+}

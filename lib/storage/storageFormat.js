@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 export const FORMAT_VERSION = 1;
 export const METADATA_KEY = 'metadata';
 export const JOURNAL_KEY = 'journal';
@@ -8,6 +10,12 @@ export const MAX_VALUE_BYTES = 1 * BYTES_PER_MEGABYTE;
 
 // iOS gives a value its own atomically replaced file only when it exceeds 1,024 characters.
 const MIN_VALUE_LENGTH = 1025;
+
+// Loading checks only this shape. The schema of each record runs when it is written.
+export const partitionSchema = v.custom(
+  (value) => Array.isArray(value) && value.every((record) => typeof record?.id === 'string'),
+);
+export const stateSchema = v.record(v.string(), v.record(v.string(), partitionSchema));
 
 export function formatPartitionKey({ collection, partitionId }) {
   return `${collection}:${partitionId}`;

@@ -42,3 +42,10 @@ export function readStoredRecords({ keyValueStorage }, collection) {
     .filter(([key]) => key.startsWith(`${collection}:`))
     .flatMap(([, value]) => JSON.parse(value));
 }
+
+/** Leaves the app, waits for the snapshot that this starts, and returns to the app. */
+export async function enterBackground(repository, { appState }) {
+  appState.setStatus('background');
+  await repository.runExclusiveTask(() => undefined);
+  appState.setStatus('active');
+}
