@@ -2,6 +2,7 @@
 // the app is updated. A `uri` names any local file and is valid only in the current process.
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 
@@ -64,6 +65,25 @@ function createFile(file, content) {
   }
 }
 
+// On Android, `File.open` creates a missing file.
+function openExistingFile(file) {
+  if (!file.exists) {
+    throw new Error(`No file at uri=${file.uri}`);
+  }
+  return file.open();
+}
+
+// On iOS, `File.write` with `append` raises an uncatchable exception when the disk is full.
+function appendBytes(file, bytes) {
+  const handle = openExistingFile(file);
+  try {
+    handle.offset = handle.size;
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
+}
+
 function moveFile(source, destination) {
   destination.parentDirectory.create(CREATE_OPTIONS);
   source.move(destination);
@@ -92,6 +112,9 @@ export const files = {
     moveFile(temporaryFile, getStoredFile(path));
   },
 
+  /** Not atomic, so it is only for a file that no record references yet. */
+  appendToFile: async (path, bytes) => appendBytes(getStoredFile(path), bytes),
+
   moveToStorage: async (uri, path) => moveFile(new File(uri), getStoredFile(path)),
 
   deleteFile: async (path) => deleteIfExists(getStoredFile(path)),
@@ -106,7 +129,7 @@ export const files = {
 
   /** Returns fewer than `length` bytes at the end of the file. */
   async readByteRange(uri, offset, length) {
-    const handle = new File(uri).open();
+    const handle = openExistingFile(new File(uri));
     try {
       handle.offset = offset;
       return handle.readBytes(Math.max(0, Math.min(length, handle.size - offset)));
@@ -120,6 +143,24 @@ export const files = {
     const file = new File(getTemporaryDirectory(), randomUUID(), fileName);
     createFile(file, bytes);
     return file.uri;
+  },
+
+  appendToTemporaryFile: async (uri, bytes) => appendBytes(new File(uri), bytes),
+
+  /** Returns the URI of a temporary copy of a result of `pickLargeFile`. iOS has made one already. */
+  async resolvePickedUri(uri) {
+    if (Platform.OS === 'ios') {
+      return uri;
+    }
+    const copy = new File(Paths.cache, 'DocumentPicker', randomUUID());
+    copy.parentDirectory.create(CREATE_OPTIONS);
+    try {
+      await copyAsync({ from: uri, to: copy.uri });
+    } catch (error) {
+      deleteIfExists(copy);
+      throw error;
+    }
+    return copy.uri;
   },
 
   deleteTemporaryFile: async (uri) => deleteIfExists(new File(uri)),

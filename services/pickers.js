@@ -49,4 +49,10 @@ export const pickers = {
     });
     return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
   },
+
+  /** Picks a file of any type without the library's blocking copy; see `files.resolvePickedUri`. */
+  async pickLargeFile() {
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
+    return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
+  },
 };

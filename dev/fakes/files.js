@@ -1,3 +1,5 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+
 const CACHE_URI = 'file:///cache/';
 const LIBRARY_CACHE_URI = `${CACHE_URI}library/`;
 
@@ -20,15 +22,24 @@ export function createFakeFiles() {
     return bytesByUri.get(uri);
   }
 
+  function assertFreeSpace(bytes) {
+    if (bytes.length > freeBytes) {
+      throw new Error(`length=${bytes.length} exceeds freeBytes=${freeBytes}`);
+    }
+  }
+
   function createFile(uri, content) {
     const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
     if (bytesByUri.has(uri)) {
       throw new Error(`A file exists at uri=${uri}`);
     }
-    if (bytes.length > freeBytes) {
-      throw new Error(`length=${bytes.length} exceeds freeBytes=${freeBytes}`);
-    }
+    assertFreeSpace(bytes);
     bytesByUri.set(uri, new Uint8Array(bytes));
+  }
+
+  function appendBytes(uri, bytes) {
+    assertFreeSpace(bytes);
+    bytesByUri.set(uri, concatBytes(getBytes(uri), bytes));
   }
 
   return {
@@ -37,10 +48,13 @@ export function createFakeFiles() {
     listPaths: async () => listUris(storageUri).map((uri) => uri.slice(storageUri.length)),
     readText: async (path) => new TextDecoder().decode(getBytes(getUri(path))),
     writeFile: async (path, content) => createFile(getUri(path), content),
+    appendToFile: async (path, bytes) => appendBytes(getUri(path), bytes),
     deleteFile: async (path) => bytesByUri.delete(getUri(path)),
     getSize: async (uri) => bytesByUri.get(uri)?.length ?? null,
     readBytes: async (uri) => getBytes(uri).slice(),
     readByteRange: async (uri, offset, length) => getBytes(uri).slice(offset, offset + length),
+    appendToTemporaryFile: async (uri, bytes) => appendBytes(uri, bytes),
+    resolvePickedUri: async (uri) => uri,
     deleteTemporaryFile: async (uri) => bytesByUri.delete(uri),
     deleteLibraryCaches: async () => deleteUris(listUris(LIBRARY_CACHE_URI)),
     deleteAllTemporaryFiles: async () => deleteUris(listUris(CACHE_URI)),

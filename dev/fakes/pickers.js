@@ -16,6 +16,7 @@ export function createFakePickers(files) {
 
   return {
     pickFiles,
+    pickLargeFile: pickFiles,
     pickPhotos,
     requestCameraPermission: async () => isCameraAllowed,
     takePendingPhotos: async () => pendingSelection.splice(0),

@@ -2,11 +2,6 @@ import { createStore, del, entries, set } from 'idb-keyval';
 
 const FREE_BYTES = 8 * 1024 ** 3;
 
-async function fetchBlob(uri) {
-  const response = await fetch(uri);
-  return response.blob();
-}
-
 /** Stores files in IndexedDB and names them with blob URLs. `?disk=full` leaves no free space. */
 export function createBrowserFiles(query) {
   const isDiskFull = query.get('disk') === 'full';
@@ -15,6 +10,11 @@ export function createBrowserFiles(query) {
   const temporaryFileByUri = new Map();
 
   const getUri = (path) => uriByPath.get(path) ?? `missing:${path}`;
+
+  // A blob URL is immutable, so it lacks the bytes appended to a temporary file.
+  async function fetchBlob(uri) {
+    return temporaryFileByUri.get(uri)?.blob ?? (await fetch(uri)).blob();
+  }
 
   function revokeUri(uri) {
     URL.revokeObjectURL(uri);
@@ -30,6 +30,7 @@ export function createBrowserFiles(query) {
   }
 
   return {
+    fetchBlob,
     getUri,
     getTemporaryFileName: (uri) => temporaryFileByUri.get(uri).fileName,
     listPaths: async () => [...uriByPath.keys()],
@@ -37,6 +38,7 @@ export function createBrowserFiles(query) {
     writeFile: (path, content) => storeBlob(path, new Blob([content])),
     getSize: async (uri) => (uri.startsWith('blob:') ? (await fetchBlob(uri)).size : null),
     readBytes: async (uri) => new Uint8Array(await (await fetchBlob(uri)).arrayBuffer()),
+    resolvePickedUri: async (uri) => uri,
     deleteTemporaryFile: async (uri) => revokeUri(uri),
     deleteAllTemporaryFiles: async () => [...temporaryFileByUri.keys()].forEach(revokeUri),
     // In a browser the libraries return blob URLs and write no cache.
@@ -47,6 +49,13 @@ export function createBrowserFiles(query) {
       for (const [path, blob] of await entries(blobStore)) {
         uriByPath.set(path, URL.createObjectURL(blob));
       }
+    },
+
+    async appendToFile(path, bytes) {
+      const blob = new Blob([await fetchBlob(getUri(path)), bytes]);
+      URL.revokeObjectURL(getUri(path));
+      uriByPath.delete(path);
+      await storeBlob(path, blob);
     },
 
     async moveToStorage(uri, path) {
@@ -67,9 +76,15 @@ export function createBrowserFiles(query) {
     },
 
     async writeTemporaryFile(fileName, bytes) {
-      const uri = URL.createObjectURL(new Blob([bytes]));
-      temporaryFileByUri.set(uri, { fileName, writeTimeMs: Date.now() });
+      const blob = new Blob([bytes]);
+      const uri = URL.createObjectURL(blob);
+      temporaryFileByUri.set(uri, { blob, fileName, writeTimeMs: Date.now() });
       return uri;
+    },
+
+    async appendToTemporaryFile(uri, bytes) {
+      const file = temporaryFileByUri.get(uri);
+      file.blob = new Blob([file.blob, bytes]);
     },
 
     async deleteTemporaryFilesOlderThan(ageMs) {
