@@ -1,0 +1,19 @@
+import { COLLECTION_NAMES } from '../storage/collections.js';
+import { listRecords } from '../storage/selectors.js';
+
+/** Caches that the app can fetch again. Every other collection is backed up. */
+const EXCLUDED_COLLECTIONS = ['ruleNotices'];
+
+export const BACKUP_COLLECTIONS = COLLECTION_NAMES.filter(
+  (collection) => !EXCLUDED_COLLECTIONS.includes(collection),
+);
+
+/** Returns an array of records for each of `BACKUP_COLLECTIONS`, without the sample. */
+export function collectBackupRecords(state) {
+  return Object.fromEntries(
+    BACKUP_COLLECTIONS.map((collection) => [
+      collection,
+      listRecords(state[collection]).filter((record) => !record.isSample),
+    ]),
+  );
+}

@@ -1,0 +1,71 @@
+import max from 'lodash/max.js';
+import { runWithFileRollback } from '../documents/documentFiles.js';
+import { selectSettings } from '../settings/settings.js';
+import { putRecord, removeRecord } from '../storage/changeSet.js';
+import { assertFreeSpace } from '../storage/freeSpace.js';
+import { listRecords } from '../storage/selectors.js';
+import { rethrowAs } from './backupErrors.js';
+import { BACKUP_COLLECTIONS } from './backupRecords.js';
+import { listChunkRanges } from './chunks.js';
+import { openBackup } from './openBackup.js';
+import { createPathRenamer, renameRecordPaths } from './recordPaths.js';
+import { storeConfirmedCode } from './storedRecoveryCode.js';
+
+function mergeSettings(state, { records, createdAt }) {
+  const currentSettings = selectSettings(state);
+  const [backupSettings] = records.settings;
+  return {
+    ...currentSettings,
+    ...backupSettings,
+    sampleLoaded: false,
+    lastBackupAt: max([currentSettings.lastBackupAt, createdAt]),
+  };
+}
+
+function replaceAllRecords(state, { records, createdAt }) {
+  const newRecords = { ...records, settings: [mergeSettings(state, { records, createdAt })] };
+  return BACKUP_COLLECTIONS.flatMap((collection) => [
+    ...listRecords(state[collection]).map((record) => removeRecord(collection, record)),
+    ...newRecords[collection].map((record) => putRecord(collection, record)),
+  ]);
+}
+
+async function extractFile(files, { path, sizeBytes }, readChunk) {
+  const rethrowWriteError = rethrowAs('writeFailed', `Failed to write path=${path}`);
+  await files.writeFile(path, '').catch(rethrowWriteError);
+  for (const { length } of listChunkRanges(sizeBytes)) {
+    await files.appendToFile(path, await readChunk(length)).catch(rethrowWriteError);
+  }
+}
+
+// It follows the commit: otherwise a failed restore could change the code of later backups unnoticed.
+async function adoptRecoveryCode(services, recoveryCode) {
+  try {
+    await storeConfirmedCode(services, recoveryCode);
+    return true;
+  } catch (error) {
+    services.logger.logError(error);
+    return false;
+  }
+}
+
+/**
+ * Replaces the records with those of a backup; `options` is `{ uri, recoveryCode, signal,
+ * onProgress }`. Files are written under new paths before the one commit, so if the promise rejects,
+ * nothing has changed. Returns `{ isCodeAdopted }`.
+ */
+export async function restoreBackup(services, repository, options) {
+  const { crypto, files } = services;
+  const { manifest, totalBytes, readChunk } = await openBackup(services, options);
+  await assertFreeSpace(files, totalBytes);
+  const getNewPath = createPathRenamer(crypto);
+  const records = renameRecordPaths(manifest.records, getNewPath);
+
+  await runWithFileRollback(files, async (trackFile) => {
+    for (const { path, sizeBytes } of manifest.files) {
+      await extractFile(files, trackFile({ path: getNewPath(path), sizeBytes }), readChunk);
+    }
+    await repository.commit(replaceAllRecords, { records, createdAt: manifest.createdAt });
+  });
+  return { isCodeAdopted: await adoptRecoveryCode(services, options.recoveryCode) };
+}

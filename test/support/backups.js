@@ -1,0 +1,22 @@
+import { createBackup } from '../../lib/backup/createBackup.js';
+import { restoreBackup } from '../../lib/backup/restoreBackup.js';
+import { seedRepository } from './repository.js';
+
+export const RECOVERY_CODE = '7FCQ1KHA9K01JVRT919MFJVW9VXKWQT3';
+export const OTHER_RECOVERY_CODE = 'VY5W4YG60QVSBQ81ZFV79R6VZK2013F9';
+
+/** Returns the bytes of a backup of `device`, which is a result of `seedRepository`. */
+export async function backUpDevice({ services, repository }) {
+  const { uri } = await createBackup(services, repository, { recoveryCode: RECOVERY_CODE });
+  return services.files.readBytes(uri);
+}
+
+/** Returns the bytes of a backup of another device that holds `recordsByCollection`. */
+export async function createBackupBytes(recordsByCollection) {
+  return backUpDevice(await seedRepository(recordsByCollection));
+}
+
+export function restoreBytes({ services, repository }, bytes, options) {
+  const uri = services.files.writeLibraryCacheFile(bytes);
+  return restoreBackup(services, repository, { uri, recoveryCode: RECOVERY_CODE, ...options });
+}
