@@ -6,6 +6,7 @@ import { useOwnerName } from '../../hooks/documents/useOwnerName.js';
 import { useMaskText } from '../../hooks/identifiers/useMaskText.js';
 import { SPACE } from '../../lib/design/metrics.js';
 import { PDF_MIME_TYPE } from '../../lib/documents/documentSchema.js';
+import { formatPageCount } from '../../lib/documents/pageCount.js';
 import { getRecordRoute } from '../../lib/navigation/recordRoutes.js';
 import { SampleBadge } from '../sample/SampleBadge.js';
 import { Badge } from '../ui/Badge.js';
@@ -16,13 +17,13 @@ import { ExpiryText } from './ExpiryText.js';
 
 function PageCountBadge({ pageCount }) {
   const { t } = useTranslation();
+  const text = formatPageCount(pageCount, t);
+  if (text === null) {
+    return null;
+  }
   return (
     <View style={styles.pageCount}>
-      {pageCount === null ? (
-        <Badge icon="lock" text={t('documents.locked')} />
-      ) : (
-        <Badge text={t('documents.pageCount', { count: pageCount })} />
-      )}
+      <Badge icon={pageCount === null ? 'lock' : undefined} text={text} />
     </View>
   );
 }

@@ -43,7 +43,7 @@ function DocumentContent({ documentRecord }) {
     );
   }
   if (documentRecord.mime === PDF_MIME_TYPE) {
-    return <PdfContent key={documentRecord.filePath} path={documentRecord.filePath} />;
+    return <PdfContent key={documentRecord.filePath} documentRecord={documentRecord} />;
   }
   const missingPageCount = documentRecord.pagePaths.length - paths.length;
   return (

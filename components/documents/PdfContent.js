@@ -1,6 +1,8 @@
 import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCommit } from '../../hooks/useCommit.js';
+import { saveMissingPageCount } from '../../lib/documents/documentOperations.js';
 import { useServices } from '../../providers/ServicesContext.js';
 import { FieldLayout } from '../forms/FieldLayout.js';
 import { Button } from '../ui/Button.js';
@@ -44,13 +46,15 @@ function PasswordPrompt({ isRetry, onSubmit }) {
   );
 }
 
-/** Shows the stored PDF `path`. The password of a locked PDF is held only in this component. */
-export function PdfContent({ path }) {
+/** Shows a PDF document. The password of a locked PDF is held only in this component. */
+export function PdfContent({ documentRecord }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const commit = useCommit();
   const { files, logger, PdfView } = useServices();
   const [status, setStatus] = useState('open');
   const [password, setPassword] = useState('');
+  const { id, caseId, filePath } = documentRecord;
 
   function retryWithPassword(enteredPassword) {
     setPassword(enteredPassword);
@@ -79,9 +83,10 @@ export function PdfContent({ path }) {
   }
   return (
     <PdfView
-      uri={files.getUri(path)}
+      uri={files.getUri(filePath)}
       password={password}
       style={styles.pdf}
+      onLoad={(pageCount) => commit(saveMissingPageCount, { id, caseId, pageCount })}
       onPasswordError={() => setStatus('locked')}
       onError={handleError}
     />

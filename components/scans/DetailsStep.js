@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSaveDraft } from '../../hooks/scans/useSaveDraft.js';
 import { useToast } from '../../hooks/useToast.js';
+import { formatPageCount } from '../../lib/documents/pageCount.js';
 import { getRecordRoute } from '../../lib/navigation/recordRoutes.js';
 import { shouldOfferMilestone } from '../../lib/scans/scanDrafts.js';
 import { joinDetails } from '../../lib/text/joinDetails.js';
@@ -19,10 +20,7 @@ export function DetailsStep({ draft, form }) {
   const overlayStore = useOverlayStore();
   const saveAsDocument = useSaveDraft(draft);
   const pageCount = draft.pdf ? draft.pdf.pageCount : draft.pages.length;
-  const subtitle = joinDetails([
-    draft.pdf && t('documents.pdf'),
-    pageCount === null ? t('documents.locked') : t('documents.pageCount', { count: pageCount }),
-  ]);
+  const subtitle = joinDetails([draft.pdf && t('documents.pdf'), formatPageCount(pageCount, t)]);
 
   async function saveAndConfirm(details) {
     const previousToast = overlayStore.getState().toast;

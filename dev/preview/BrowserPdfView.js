@@ -2,18 +2,20 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
-async function openPdf(uri, password) {
+async function countPages(uri, password) {
   const response = await fetch(uri);
-  await PDFDocument.load(await response.arrayBuffer(), { password, updateMetadata: false });
+  const bytes = await response.arrayBuffer();
+  const pdf = await PDFDocument.load(bytes, { password, updateMetadata: false });
+  return pdf.getPageCount();
 }
 
 /** Checks `password` as the native view does. The browser's viewer then asks for it again. */
-export function BrowserPdfView({ uri, password, style, onPasswordError, onError }) {
+export function BrowserPdfView({ uri, password, style, onLoad, onPasswordError, onError }) {
   useEffect(() => {
-    openPdf(uri, password).catch((error) =>
+    countPages(uri, password).then(onLoad, (error) =>
       /password/i.test(error.message) ? onPasswordError() : onError(error),
     );
-  }, [onError, onPasswordError, password, uri]);
+  }, [onError, onLoad, onPasswordError, password, uri]);
 
   return (
     <View style={style}>

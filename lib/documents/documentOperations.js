@@ -2,6 +2,7 @@ import { putDatedRecord, removeDatedRecord } from '../reminders/linkedReminders.
 import { removeRecord, replaceRecord } from '../storage/changeSet.js';
 import { requireRecord, selectRecord } from '../storage/selectors.js';
 import { unlinkDocuments } from './documentLinks.js';
+import { UNKNOWN_PAGE_COUNT } from './pageCount.js';
 
 /** A document takes `isSample` from its case whenever it gets a new owner. */
 function resolveIsSample(state, previousRecord, { caseId, profileId }) {
@@ -30,6 +31,14 @@ export function saveDocument(state, { id, caseId, values }, context) {
     ...putDatedRecord(state, datedRecord, context),
     ...moveEditDraft(state, previousRecord, record),
   ];
+}
+
+/** Stores the `pageCount` that the viewer reports, if the PDF was not counted at import. */
+export function saveMissingPageCount(state, { id, caseId, pageCount }, context) {
+  const isMissing = selectRecord(state, 'documents', { id, caseId })?.pages === UNKNOWN_PAGE_COUNT;
+  return isMissing
+    ? saveDocument(state, { id, caseId, values: { pages: pageCount } }, context)
+    : [];
 }
 
 export function deleteDocument(state, reference) {

@@ -5,11 +5,24 @@ import { PdfView } from '../../services/PdfView.js';
 jest.mock('react-native-pdf', () => ({ __esModule: true, default: jest.fn(() => null) }));
 
 function renderPdfView() {
-  const props = { uri: 'file:///notice.pdf', onError: jest.fn(), onPasswordError: jest.fn() };
+  const props = {
+    uri: 'file:///notice.pdf',
+    onLoad: jest.fn(),
+    onError: jest.fn(),
+    onPasswordError: jest.fn(),
+  };
   Pdf.mockClear();
   const { rerender } = render(<PdfView {...props} />);
   return { props, rerender, nativeProps: Pdf.mock.lastCall[0] };
 }
+
+test('the native page count reaches onLoad', () => {
+  const { props, nativeProps } = renderPdfView();
+
+  nativeProps.onLoadComplete(12);
+
+  expect(props.onLoad).toHaveBeenCalledWith(12);
+});
 
 test('the native password error calls only onPasswordError', () => {
   const { props, nativeProps } = renderPdfView();

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { UNKNOWN_PAGE_COUNT } from '../../../lib/documents/pageCount.js';
 import { buildCase, buildDocument, buildProfile } from '../../support/records.js';
 import { renderApp } from '../../support/renderApp.js';
 import { buildScan } from '../../support/scans.js';
@@ -87,4 +88,12 @@ test.each([
   await renderList([buildDocument({ expiryDate })]);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('the tile of a PDF with an unknown page count shows no count', async () => {
+  await renderList([buildDocument({ pages: UNKNOWN_PAGE_COUNT })]);
+
+  expect(screen.getByRole('button', { name: /Receipt notice/ })).not.toHaveTextContent(
+    /page|Locked/,
+  );
 });

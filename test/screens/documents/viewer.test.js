@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { UNKNOWN_PAGE_COUNT } from '../../../lib/documents/pageCount.js';
 import { buildCase, buildDocument, buildProfile } from '../../support/records.js';
 import { launchApp, renderApp } from '../../support/renderApp.js';
 import { readStoredRecords } from '../../support/repository.js';
@@ -87,6 +88,34 @@ test('an incorrect password is reported', async () => {
   await firePdfEvent('passwordError');
 
   expect(screen.getByText(/That password did not work/)).toBeOnTheScreen();
+});
+
+test('a PDF with an unknown page count shows the count on its tile after it is viewed', async () => {
+  await openViewer(buildDocument({ pages: UNKNOWN_PAGE_COUNT }));
+
+  await firePdfEvent('load', 12);
+  await pressButton('Back');
+
+  expect(screen.getByText('12 pages')).toBeOnTheScreen();
+});
+
+test('a locked PDF is still labeled as locked after it is viewed', async () => {
+  await openViewer(buildDocument({ pages: null }));
+  await submitPassword('secret');
+
+  await firePdfEvent('load', 12);
+  await pressButton('Back');
+
+  expect(screen.getByText('Locked')).toBeOnTheScreen();
+});
+
+test('storing the page count changes no prop of the PDF view, which Android would reload', async () => {
+  await openViewer(buildDocument({ pages: UNKNOWN_PAGE_COUNT }));
+  const previousProps = screen.getByLabelText('PDF').props;
+
+  await firePdfEvent('load', 12);
+
+  expect(screen.getByLabelText('PDF').props).toEqual(previousProps);
 });
 
 test('a PDF that the viewer cannot render is explained', async () => {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import jpeg from 'jpeg-js';
 import { MAX_DOCUMENT_BYTES } from '../../../lib/documents/documentSize.js';
+import { UNKNOWN_PAGE_COUNT } from '../../../lib/documents/pageCount.js';
 import { createDraft } from '../../../lib/scans/scanDrafts.js';
 import {
   createJpegBytes,
@@ -9,7 +10,7 @@ import {
   padBytes,
   WORD_FILE_BYTES,
 } from '../../support/fileContents.js';
-import { createPhotos, createScanFixture } from '../../support/scans.js';
+import { createPhotos, createScanFixture, UNPARSABLE_PDF_BYTES } from '../../support/scans.js';
 
 const PDF_BYTES = await createPdfBytes({ pageCount: 3 });
 
@@ -130,6 +131,24 @@ test('a PDF that needs a password is saved with a null page count', async () => 
   const documentRecord = await saveAsDocument();
 
   assert.equal(documentRecord.pages, null);
+});
+
+test('a complete PDF that pdf-lib cannot parse is saved with an unknown page count', async () => {
+  const { captureFiles, saveAsDocument } = await createScanFixture();
+  await captureFiles([{ bytes: UNPARSABLE_PDF_BYTES }]);
+
+  const documentRecord = await saveAsDocument();
+
+  assert.equal(documentRecord.pages, UNKNOWN_PAGE_COUNT);
+});
+
+test('a 20 MB PDF is imported without being parsed', async () => {
+  const { captureFiles, getDraft } = await createScanFixture();
+  const bytes = Buffer.concat([padBytes(PDF_BYTES, 20_000_000), Buffer.from('%%EOF')]);
+
+  await captureFiles([{ bytes }]);
+
+  assert.equal(getDraft().pdf.pageCount, UNKNOWN_PAGE_COUNT);
 });
 
 test('a page is scaled to a long edge of 2200 pixels', async () => {
