@@ -52,7 +52,9 @@ async function moveToNewPath({ crypto, files }, uri, extension) {
 async function storeJpeg(services, uri, encodingOptions) {
   const { files, images } = services;
   await assertFreeSpace(files, await requireFileSize(files, uri));
-  const jpeg = await images.encodeJpeg(uri, encodingOptions).catch((cause) => {
+  const jpeg = await images.encodeJpeg(uri, encodingOptions).catch(async (cause) => {
+    // Encoding also writes the file, so a full disk fails here too.
+    await assertFreeSpace(files, 0);
     throw new UserFacingError('Failed to encode an image as JPEG', {
       messageKey: 'documents.errors.damagedImage',
       cause,

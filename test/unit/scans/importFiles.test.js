@@ -66,6 +66,16 @@ test('a write that fails on page 3 of 5 leaves nothing behind', async (context) 
   assert.deepEqual(await listAllFiles(), []);
 });
 
+test('a disk that fills during encoding is reported as low storage, not as a damaged photo', async () => {
+  const { services, captureFiles } = await createScanFixture();
+  services.images.encodeJpeg = async () => {
+    services.files.setFreeBytes(0);
+    throw new Error('ENOSPC');
+  };
+
+  await assert.rejects(captureFiles(createPhotos(1)), { messageKey: 'errors.lowStorage' });
+});
+
 test('a page that would take the scan past 25 MB is rejected and the others stay', async () => {
   const { services, captureFiles, getDraft, listAllFiles } = await createScanFixture();
   const pageBytes = new Uint8Array(MAX_DOCUMENT_BYTES / 2);
