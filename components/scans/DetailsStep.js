@@ -12,6 +12,8 @@ import { SubmitButton } from '../forms/SubmitButton.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';
 import { StackHeader } from '../ui/StackHeader.js';
 
+const WARNING_TONES = ['warning', 'danger'];
+
 /** Saves `draft` as a new document with the details in `form`. */
 export function DetailsStep({ draft, form }) {
   const { t } = useTranslation();
@@ -23,11 +25,10 @@ export function DetailsStep({ draft, form }) {
   const subtitle = joinDetails([draft.pdf && t('documents.pdf'), formatPageCount(pageCount, t)]);
 
   async function saveAndConfirm(details) {
-    const previousToast = overlayStore.getState().toast;
     const isSaved = await saveAsDocument(details);
     // A warning that alerts are off matters more than the confirmation.
-    const hasNewToast = overlayStore.getState().toast !== previousToast;
-    if (isSaved && !hasNewToast && !shouldOfferMilestone(draft, details)) {
+    const hasWarning = WARNING_TONES.includes(overlayStore.getState().toast?.tone);
+    if (isSaved && !hasWarning && !shouldOfferMilestone(draft, details)) {
       const openDocument = () => router.navigate(getRecordRoute('documents', draft));
       showToast({
         message: t('documents.saved.message'),

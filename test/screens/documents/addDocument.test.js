@@ -179,6 +179,18 @@ test('saving a document that is not a notice returns to the screen that the user
   expect(screen).toHavePathname(LIST_URL);
 });
 
+test('a save that succeeds after a failed one is confirmed', async () => {
+  const { keyValueStorage } = await scanAndOpenDetails();
+  await pressControl('radio', 'Passport');
+  keyValueStorage.setDiskFull(true);
+  await pressButton('Save');
+  keyValueStorage.setDiskFull(false);
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Document saved.')).toBeOnTheScreen();
+});
+
 test('a saved notice offers a milestone that links to it', async () => {
   const services = await scanAndOpenDetails();
   await pressControl('radio', 'Biometrics notice');
