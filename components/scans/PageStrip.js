@@ -34,7 +34,13 @@ function PageItem({ page, pageNumber, isSelected, onPress }) {
       style={[styles.item, isSelected && styles.selectedItem]}
       onPress={onPress}
     >
-      <StoredImage path={page.path} contentFit="contain" style={styles.image} />
+      {/* Without early resizing, iOS decodes each page at full size, about 15 MB. */}
+      <StoredImage
+        enforceEarlyResizing
+        path={page.path}
+        contentFit="contain"
+        style={styles.image}
+      />
       <Text variant="badge" tone={isSelected ? 'accent' : 'muted'}>
         {pageNumber}
       </Text>
@@ -65,7 +71,7 @@ export function PageStrip({ draft, pageIndex, isDisabled, onSelectPage }) {
         ref={listRef}
         horizontal
         role="radiogroup"
-        aria-label={t('documents.review.pages')}
+        accessibilityLabel={t('documents.review.pages')}
         data={draft.pages}
         windowSize={3}
         showsHorizontalScrollIndicator={false}

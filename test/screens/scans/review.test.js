@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { buildCase } from '../../support/records.js';
 import { launchApp, renderApp } from '../../support/renderApp.js';
 import { readStoredRecords } from '../../support/repository.js';
@@ -77,6 +78,14 @@ test('a page can be cropped with buttons alone', async () => {
     right: 1,
     bottom: 0.975,
   });
+});
+
+test('the page strip decodes its images at their displayed size', async () => {
+  await reviewSavedScan();
+
+  const image = within(screen.getByRole('radio', { name: 'Page 1' })).UNSAFE_getByType(Image);
+
+  expect(image.props.enforceEarlyResizing).toBe(true);
 });
 
 test('a saved scan can be reordered', async () => {
