@@ -18,9 +18,9 @@ export function AddDocumentSheet({ caseId, profileId, checklistItemId, onClose }
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
   function closeAndOpenDraft(draft) {
-    onClose?.();
+    onClose();
     if (draft) {
-      router.push(`/scans/${id}`);
+      router.navigate(`/scans/${id}`);
     }
   }
 
@@ -38,7 +38,7 @@ export function AddDocumentSheet({ caseId, profileId, checklistItemId, onClose }
       title={t('documents.add')}
       isCameraDenied={isCameraDenied}
       onSelect={captureFrom}
-      onClose={() => onClose?.()}
+      onClose={onClose}
     />
   );
 }

@@ -9,7 +9,7 @@ export function DocumentThumbnail({ documentRecord, style, children }) {
   const styles = useStyles();
   const { thumbnailPath } = documentRecord;
 
-  // The image covers the icon, which therefore also stands in for a missing thumbnail.
+  // The image covers the icon, which is therefore also the fallback for a missing thumbnail.
   return (
     <View style={[styles.frame, style]}>
       <Icon name="file-text" size="large" tone="accent" />

@@ -28,7 +28,7 @@ function PagePreview({ page, label, isBusy }) {
       {isBusy && (
         <ActivityIndicator
           size="large"
-          aria-label={t('documents.progress.document')}
+          accessibilityLabel={t('documents.progress.document')}
           color={colors.foreground.accent}
           style={StyleSheet.absoluteFill}
         />

@@ -27,7 +27,7 @@ async function createEditedScan() {
   return { ...fixture, savedDocument };
 }
 
-test('discarding an edit leaves the saved scan whole', async () => {
+test('discarding an edit leaves the saved scan unchanged', async () => {
   const { repository, savedDocument, listAllFiles, listCollection } = await createEditedScan();
 
   await repository.commit(discardDraft, savedDocument);
