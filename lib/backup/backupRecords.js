@@ -2,7 +2,7 @@ import { COLLECTION_NAMES } from '../storage/collections.js';
 import { listRecords } from '../storage/selectors.js';
 
 /** Caches that the app can fetch again. Every other collection is backed up. */
-const EXCLUDED_COLLECTIONS = ['ruleNotices'];
+const EXCLUDED_COLLECTIONS = ['rulesFeedCache'];
 
 export const BACKUP_COLLECTIONS = COLLECTION_NAMES.filter(
   (collection) => !EXCLUDED_COLLECTIONS.includes(collection),
