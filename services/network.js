@@ -4,5 +4,6 @@ import NetInfo from '@react-native-community/netinfo';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const network = {
+  // `isConnected` is null while unknown. Without the probe, `isInternetReachable` is false on iOS.
   isOffline: async () => (await NetInfo.fetch()).isConnected === false,
 };

@@ -14,6 +14,7 @@ import { noteSchema } from '../notes/noteSchema.js';
 import { prepCardSchema } from '../prepCards/prepCardSchema.js';
 import { profileSchema } from '../profiles/profileSchema.js';
 import { reminderSchema } from '../reminders/reminderSchema.js';
+import { rulesFeedCacheSchema } from '../rulesFeed/rulesFeedSchemas.js';
 import { settingsSchema } from '../settings/settingsSchema.js';
 
 export const SCHEMA_BY_COLLECTION = {
@@ -30,6 +31,7 @@ export const SCHEMA_BY_COLLECTION = {
   civicsSettings: civicsSettingsSchema,
   memoryStates: memoryStateSchema,
   quizResults: quizResultSchema,
+  rulesFeedCache: rulesFeedCacheSchema,
 };
 
 export const COLLECTION_NAMES = Object.keys(SCHEMA_BY_COLLECTION);
