@@ -1,0 +1,25 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useRecords } from '../../hooks/useRecords.js';
+import { ListGroup } from '../ui/ListGroup.js';
+import { ListRow } from '../ui/ListRow.js';
+
+/** A row that shows how many cards of the case `caseId` were practiced, and opens them. */
+export function CasePrepCardsLink({ caseId, title, accessory }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const cards = useRecords('prepCards', caseId);
+  const practisedCardCount = cards.filter((card) => card.practisedCount > 0).length;
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon="message-square"
+        title={title}
+        subtitle={t('prepCards.progress', { count: cards.length, practisedCardCount })}
+        accessory={accessory}
+        onPress={() => router.navigate(`/cases/${caseId}/prep-cards`)}
+      />
+    </ListGroup>
+  );
+}
