@@ -1,15 +1,20 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { CaseOverdueBanner } from '../agenda/CaseOverdueBanner.js';
 import { ClosedCasePrompt } from '../agenda/ClosedCasePrompt.js';
 import { CaseChecklistSection } from '../checklists/CaseChecklistSection.js';
 import { CaseDocumentsSection } from '../documents/CaseDocumentsSection.js';
+import { ExportButton } from '../export/ExportButton.js';
 import { CaseMilestonesSection } from '../milestones/CaseMilestonesSection.js';
 import { CaseNotesSection } from '../notes/CaseNotesSection.js';
+import { CasePrepCardsLink } from '../prepCards/CasePrepCardsLink.js';
 import { CaseRemindersSection } from '../reminders/CaseRemindersSection.js';
 import { NotificationBanner } from '../reminders/NotificationBanner.js';
+import { RulesFeedButton } from '../rulesFeed/RulesFeedButton.js';
 import { Button } from '../ui/Button.js';
+import { Row } from '../ui/Layout.js';
 import { RoundButton } from '../ui/RoundButton.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';
 import { StackHeader } from '../ui/StackHeader.js';
@@ -30,7 +35,7 @@ export function CaseDetail({ caseRecord }) {
           <RoundButton
             icon="edit-2"
             label={t('cases.edit')}
-            onPress={() => router.push(`/cases/${caseId}/edit`)}
+            onPress={() => router.navigate(`/cases/${caseId}/edit`)}
           />
         </StackHeader>
       }
@@ -38,12 +43,17 @@ export function CaseDetail({ caseRecord }) {
       <NotificationBanner />
       <CaseOverdueBanner caseId={caseId} />
       <CaseSummary caseRecord={caseRecord} />
-      <OfficialSourcesButton formType={caseRecord.formType} />
+      <Row wraps>
+        <OfficialSourcesButton formType={caseRecord.formType} style={styles.sourceButton} />
+        <RulesFeedButton style={styles.sourceButton} />
+      </Row>
       <CaseMilestonesSection caseId={caseId} />
       <CaseChecklistSection caseId={caseId} />
       <CaseDocumentsSection caseId={caseId} />
       <CaseRemindersSection caseId={caseId} />
       <CaseNotesSection caseId={caseId} summary={caseRecord.notes} />
+      <CasePrepCardsLink caseId={caseId} title={t('prepCards.title')} />
+      <ExportButton caseId={caseId} />
       <Button
         variant="danger"
         icon="trash-2"
@@ -57,3 +67,5 @@ export function CaseDetail({ caseRecord }) {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ sourceButton: { flexGrow: 1 } });

@@ -6,6 +6,7 @@ import { sortCases } from '../../lib/cases/caseLists.js';
 import { deleteProfile } from '../../lib/profiles/profileOperations.js';
 import { CaseCard } from '../cases/CaseCard.js';
 import { ProfileDocumentsSection } from '../documents/ProfileDocumentsSection.js';
+import { ExportButton } from '../export/ExportButton.js';
 import { DeleteButton } from '../ui/DeleteButton.js';
 import { EmptyRow } from '../ui/EmptyRow.js';
 import { RoundButton } from '../ui/RoundButton.js';
@@ -21,7 +22,7 @@ export function ProfileDetail({ profile }) {
   const cases = sortCases(
     useAllRecords('cases').filter(({ profileId }) => profileId === profile.id),
   );
-  const openNewCase = () => router.push(`/cases/new?profileId=${profile.id}`);
+  const openNewCase = () => router.navigate(`/cases/new?profileId=${profile.id}`);
 
   return (
     <ScrollScreen
@@ -30,7 +31,7 @@ export function ProfileDetail({ profile }) {
           <RoundButton
             icon="edit-2"
             label={t('profiles.edit')}
-            onPress={() => router.push(`/profiles/${profile.id}/edit`)}
+            onPress={() => router.navigate(`/profiles/${profile.id}/edit`)}
           />
         </StackHeader>
       }
@@ -47,6 +48,7 @@ export function ProfileDetail({ profile }) {
         ))}
       </Section>
       <ProfileDocumentsSection profileId={profile.id} />
+      <ExportButton profileId={profile.id} />
       <DeleteButton
         title={t('profiles.delete.action')}
         question={t('profiles.delete.question', { name: profile.name })}
