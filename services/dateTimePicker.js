@@ -1,5 +1,4 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 import {
@@ -7,35 +6,42 @@ import {
   MAX_PICKER_DATE,
   MIN_PICKER_DATE,
   splitDateTime,
-  toLocalDateTime,
-  toReferenceInstant,
 } from '../lib/dates/calendarDates.js';
 
-// Noon exists on every date; midnight can fall in a daylight-saving gap.
-function toNoonInstant(date) {
-  return parseISO(joinDateTime(date, '12:00'));
+// After travel, Hermes keeps the previous time zone while the native picker uses the new one.
+// Exchanging values in UTC makes the result independent of both.
+const PICKER_TIME_ZONE = 'UTC';
+
+// A mode shows either `date` or `time`, and the default fills in the other.
+function toUtcInstant({ date = '2000-01-01', time = '12:00' }) {
+  return new Date(`${joinDateTime(date, time)}:00Z`);
+}
+
+function getUtcFields(instant) {
+  return splitDateTime(instant.toISOString().slice(0, 'YYYY-MM-DDTHH:mm'.length));
 }
 
 function toValueProps({ mode, value, maxDate }) {
   if (mode === 'time') {
-    return { value: toReferenceInstant(value) };
+    return { value: toUtcInstant({ time: value }) };
   }
   return {
-    value: toNoonInstant(value),
+    value: toUtcInstant({ date: value }),
     // Given a maximum without a minimum, Android turns every date before 1970 into the epoch.
-    minimumDate: toNoonInstant(MIN_PICKER_DATE),
-    maximumDate: toNoonInstant(maxDate ?? MAX_PICKER_DATE),
+    minimumDate: toUtcInstant({ date: MIN_PICKER_DATE }),
+    maximumDate: toUtcInstant({ date: maxDate ?? MAX_PICKER_DATE }),
   };
 }
 
 function toNativeProps({ mode, value, maxDate, onChange, onCancel }) {
   return {
     mode,
+    timeZoneName: PICKER_TIME_ZONE,
     ...toValueProps({ mode, value, maxDate }),
     // Android also calls `onChange` on dismissal, with the initial value.
     onChange(event, instant) {
       if (event.type === 'set') {
-        onChange(splitDateTime(toLocalDateTime(instant))[mode]);
+        onChange(getUtcFields(instant)[mode]);
       } else {
         onCancel();
       }

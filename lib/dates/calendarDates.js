@@ -39,11 +39,6 @@ export function getStartOfMonth(date) {
   return `${date.slice(0, 'YYYY-MM'.length)}-01`;
 }
 
-/** Returns an instant at `time` on a fixed date that has no daylight-saving change. */
-export function toReferenceInstant(time) {
-  return parseISO(joinDateTime('2025-01-10', time));
-}
-
 export function addCalendarDays(date, dayCount) {
   return toLocalDate(addDays(parseISO(date), dayCount));
 }

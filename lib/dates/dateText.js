@@ -1,6 +1,9 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { countDaysBetween, splitDateTime, toReferenceInstant } from './calendarDates.js';
+import { countDaysBetween, joinDateTime, splitDateTime } from './calendarDates.js';
+
+// This date has no daylight-saving change, so every time exists on it.
+const REFERENCE_DATE = '2025-01-10';
 
 /** Formats a date or a UTC timestamp as "Mar 4, 2027". */
 export function formatCalendarDate(date) {
@@ -19,7 +22,7 @@ export function formatMonth(date) {
 
 /** Formats a time as "9:05 AM". */
 export function formatClockTime(time) {
-  return format(toReferenceInstant(time), 'h:mm a');
+  return format(parseISO(joinDateTime(REFERENCE_DATE, time)), 'h:mm a');
 }
 
 /** Formats `date` as "Mar 4, 2027", followed by ", 9:05 AM" unless `time` is null. */

@@ -22,23 +22,29 @@ function renderPicker(props) {
 test('a maximum date comes with a minimum before 1970', () => {
   const { nativeProps } = renderPicker({ maxDate: '2027-01-07' });
 
-  expect(nativeProps.minimumDate.getFullYear()).toBe(1900);
+  expect(nativeProps.minimumDate.getUTCFullYear()).toBe(1900);
 });
 
 test('a date of birth in 1952 is saved as 1952', () => {
   const { onChange, nativeProps } = renderPicker({ maxDate: '2027-01-07' });
   // Android raises a selection to the minimum, which is the epoch when only a maximum is given.
-  const clampedInstant = new Date(Math.max(new Date(1952, 2, 4, 12), nativeProps.minimumDate ?? 0));
+  const clampedInstant = new Date(Math.max(Date.UTC(1952, 2, 4, 12), nativeProps.minimumDate ?? 0));
 
   nativeProps.onChange({ type: 'set' }, clampedInstant);
 
   expect(onChange).toHaveBeenCalledWith('1952-03-04');
 });
 
-test('a selected date is read from its local fields', () => {
+test('the picker shows the value in UTC, whatever the time zone of the device', () => {
+  const { nativeProps } = renderPicker({ mode: 'time', value: '09:00' });
+
+  expect(nativeProps).toMatchObject({ timeZoneName: 'UTC', value: new Date('2000-01-01T09:00Z') });
+});
+
+test('a selected date is read from its UTC fields', () => {
   const { onChange, nativeProps } = renderPicker();
 
-  nativeProps.onChange({ type: 'set' }, new Date(1952, 2, 4, 23, 30));
+  nativeProps.onChange({ type: 'set' }, new Date('1952-03-04T23:30Z'));
 
   expect(onChange).toHaveBeenCalledWith('1952-03-04');
 });
@@ -46,7 +52,7 @@ test('a selected date is read from its local fields', () => {
 test('a selected time is returned as HH:mm', () => {
   const { onChange, nativeProps } = renderPicker({ mode: 'time', value: '09:00' });
 
-  nativeProps.onChange({ type: 'set' }, new Date(2027, 0, 7, 14, 5));
+  nativeProps.onChange({ type: 'set' }, new Date('2000-01-01T14:05Z'));
 
   expect(onChange).toHaveBeenCalledWith('14:05');
 });
