@@ -2,9 +2,14 @@ const IOS_PENDING_LIMIT = 64;
 
 /**
  * `promptResult` is the user's answer to the permission prompt. A notification stays scheduled past
- * its instant, like a late Android alarm, until `deliverNotifications` is called.
+ * its instant, like a late Android alarm, until `deliverNotifications` is called. Given a `clock`, it
+ * rejects a past instant, which iOS rejects and Android discards.
  */
-export function createFakeNotifications({ promptResult = 'granted', canBeDelayed = false } = {}) {
+export function createFakeNotifications({
+  clock,
+  promptResult = 'granted',
+  canBeDelayed = false,
+} = {}) {
   const notificationById = new Map();
   let permission = 'undetermined';
   let hasChannel = false;
@@ -33,6 +38,9 @@ export function createFakeNotifications({ promptResult = 'granted', canBeDelayed
     },
 
     async scheduleNotification(notification) {
+      if (clock && notification.instant <= clock.getCurrentInstant()) {
+        throw new Error(`id=${notification.id} has an instant that is not in the future`);
+      }
       if (!notificationById.has(notification.id) && notificationById.size >= IOS_PENDING_LIMIT) {
         throw new Error(`id=${notification.id} exceeds the limit of ${IOS_PENDING_LIMIT}`);
       }

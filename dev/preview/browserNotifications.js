@@ -1,3 +1,4 @@
+import { clock } from '../../services/clock.js';
 import { createFakeNotifications } from '../fakes/notifications.js';
 
 const PERMISSION_KEY = 'notificationPermission';
@@ -9,7 +10,11 @@ const PERMISSION_KEY = 'notificationPermission';
 export function createBrowserNotifications(query) {
   const outcome = query.get('notifications');
   const promptResult = outcome === 'denied' ? 'denied' : 'granted';
-  const fake = createFakeNotifications({ promptResult, canBeDelayed: outcome === 'delayed' });
+  const fake = createFakeNotifications({
+    clock,
+    promptResult,
+    canBeDelayed: outcome === 'delayed',
+  });
   const storedPermission = sessionStorage.getItem(PERMISSION_KEY);
   if (storedPermission) {
     fake.setPermission(outcome ? promptResult : storedPermission);

@@ -1,4 +1,5 @@
 import { createFakeServices } from '../../dev/fakes/createFakeServices.js';
+import { createFakeNotifications } from '../../dev/fakes/notifications.js';
 import { joinDateTime, toLocalDateTime } from '../../lib/dates/calendarDates.js';
 import { buildReminder } from './records.js';
 
@@ -9,8 +10,9 @@ export function listScheduledTimes({ notifications }) {
 
 export function createServicesWithPermission(permission) {
   const services = createFakeServices();
-  services.notifications.setPermission(permission);
-  return services;
+  const notifications = createFakeNotifications({ clock: services.clock });
+  notifications.setPermission(permission);
+  return { ...services, notifications };
 }
 
 /** Returns the reminder that "Remind me" stores for `milestone`. */
