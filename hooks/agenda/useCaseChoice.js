@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
-import { useAllRecords } from '../useRecords.js';
+import { listRecords } from '../../lib/storage/selectors.js';
+import { useRepository } from '../../providers/RecordsProvider.js';
 
 /**
  * `openInCase(getRoute)` opens `getRoute(caseId)` for the only case. With any other number of cases
@@ -8,11 +9,12 @@ import { useAllRecords } from '../useRecords.js';
  */
 export function useCaseChoice() {
   const router = useRouter();
-  const cases = useAllRecords('cases');
+  const { store } = useRepository();
   const [sheetProps, setSheetProps] = useState(null);
 
   function openInCase(getRoute) {
-    const openRoute = (caseId) => router.push(getRoute(caseId));
+    const cases = listRecords(store.getState().cases);
+    const openRoute = (caseId) => router.navigate(getRoute(caseId));
     if (cases.length === 1) {
       openRoute(cases[0].id);
     } else {
