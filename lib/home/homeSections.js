@@ -11,14 +11,15 @@ function isImportant({ type, reminder }) {
 export function groupHomeEntries(entries, today) {
   const { overdue, upcoming } = groupEntries(entries, today);
   const nextEntry = upcoming.find(isImportant) ?? upcoming.find(({ type }) => type === 'step');
-  const listOthers = (collection) =>
+  const listRemainingEntries = (collection) =>
     upcoming.filter((entry) => entry.collection === collection && entry !== nextEntry);
 
   return {
-    overdue,
+    // Home shows only the first rows, and old entries must not hide one that was just missed.
+    overdue: overdue.toReversed(),
     nextEntry,
-    reminders: listOthers('reminders'),
-    milestones: listOthers('milestones'),
-    documents: listOthers('documents'),
+    reminders: listRemainingEntries('reminders'),
+    milestones: listRemainingEntries('milestones'),
+    documents: listRemainingEntries('documents'),
   };
 }

@@ -64,6 +64,16 @@ test('a reminder that was due while the device was off is overdue', async () => 
   expect(screen.getByText('Overdue · Yesterday')).toBeOnTheScreen();
 });
 
+test('five older overdue entries do not hide a deadline that was just missed', async () => {
+  const reminders = times(5, (index) =>
+    buildReminder({ id: `reminder-${index}`, fireAt: '2026-06-01T09:00' }),
+  );
+
+  await renderHome({ reminders, milestones: [MISSED_DEADLINE] });
+
+  expect(screen.getByText('Send evidence')).toBeOnTheScreen();
+});
+
 test('Done removes an overdue entry', async () => {
   await renderHome({ milestones: [MISSED_DEADLINE] });
 
