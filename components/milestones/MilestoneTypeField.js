@@ -16,7 +16,8 @@ export function MilestoneTypeField({ form }) {
   const options = MILESTONE_TYPES.map((value) => ({ value, label: t(`agenda.types.${value}`) }));
 
   function changeType(type) {
-    if (hasDefaultOffsetDays(field.value, form.getValues('notificationOffsetDays'))) {
+    const offsetDays = form.getValues('notificationOffsetDays');
+    if (type !== field.value && hasDefaultOffsetDays(field.value, offsetDays)) {
       form.setValue('notificationOffsetDays', getDefaultOffsetDays(type));
     }
     field.onChange(type);

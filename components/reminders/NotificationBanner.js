@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useHasActiveReminder } from '../../hooks/reminders/useHasActiveReminder.js';
 import { useOpenSystemSettings } from '../../hooks/reminders/useOpenSystemSettings.js';
-import { useAllRecords } from '../../hooks/useRecords.js';
-import { isActiveReminder } from '../../lib/reminders/notificationEvents.js';
 import {
   useNotificationScheduler,
   useNotificationStatus,
@@ -15,7 +14,7 @@ export function NotificationBanner() {
   const permission = useNotificationStatus((status) => status.permission);
   const hasFailed = useNotificationStatus((status) => status.hasFailed);
   const openSystemSettings = useOpenSystemSettings();
-  const hasActiveReminder = useAllRecords('reminders').some(isActiveReminder);
+  const hasActiveReminder = useHasActiveReminder();
 
   if (!hasActiveReminder) {
     return null;

@@ -2,9 +2,10 @@ import xor from 'lodash/xor.js';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useHasActiveReminder } from '../../hooks/reminders/useHasActiveReminder.js';
 import { formatLocalDateTime } from '../../lib/dates/dateText.js';
 import {
-  findFirstNotificationTime,
+  findNextNotificationTime,
   listAvailableOffsetDays,
 } from '../../lib/reminders/notificationTimes.js';
 import { useCurrentDateTime } from '../../providers/ClockProvider.js';
@@ -35,12 +36,14 @@ function OffsetChips({ date, offsetDays, onChange }) {
 function NextNotificationText({ due, offsetDays }) {
   const { t } = useTranslation();
   const isDenied = useNotificationStatus(({ permission }) => permission === 'denied');
-  const dateTime = findFirstNotificationTime(due, offsetDays, useCurrentDateTime());
+  const hasActiveReminder = useHasActiveReminder();
+  const dateTime = findNextNotificationTime(due, offsetDays, useCurrentDateTime());
 
-  if (dateTime === null) {
+  if (dateTime === undefined) {
     return <IconText icon="bell-off" tone="warning" text={t('reminders.remindMe.passed')} />;
   }
-  if (isDenied) {
+  // Android 13 also reports `denied` before its first prompt, which follows the first reminder.
+  if (isDenied && hasActiveReminder) {
     return <IconText icon="bell-off" tone="warning" text={t('reminders.remindMe.denied')} />;
   }
   const text = t('reminders.remindMe.next', { dateTime: formatLocalDateTime(dateTime) });

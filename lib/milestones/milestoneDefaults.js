@@ -14,13 +14,12 @@ export function getDefaultOffsetDays(type) {
   return DEFAULT_OFFSET_DAYS_BY_TYPE[type];
 }
 
-/** Returns whether `offsetDays` holds the default of `type`, in any order. */
+/**
+ * Returns whether `offsetDays` holds the default offsets of `type`, in any order. Null and an empty
+ * array are equal here, since neither holds an offset.
+ */
 export function hasDefaultOffsetDays(type, offsetDays) {
-  const defaultOffsetDays = getDefaultOffsetDays(type);
-  if (offsetDays === null || defaultOffsetDays === null) {
-    return offsetDays === defaultOffsetDays;
-  }
-  return xor(offsetDays, defaultOffsetDays).length === 0;
+  return xor(offsetDays ?? [], getDefaultOffsetDays(type) ?? []).length === 0;
 }
 
 /** Returns the form values of a new milestone. An invalid `type` or `date` is ignored. */

@@ -19,10 +19,14 @@ export function saveMilestone(state, { id, caseId, values }, context) {
   );
 }
 
-/** Marks a milestone done. An undated one takes the current date. */
+/**
+ * Marks a milestone done. An undated step takes the current date. Other types stay undated, since
+ * that date would make them overdue once they are reopened.
+ */
 export function completeMilestone(state, { id, caseId }, context) {
-  const { date } = requireRecord(state, 'milestones', { id, caseId });
-  const values = { state: 'done', date: date ?? splitDateTime(context.currentDateTime).date };
+  const { type, date } = requireRecord(state, 'milestones', { id, caseId });
+  const defaultDate = type === 'step' ? splitDateTime(context.currentDateTime).date : null;
+  const values = { state: 'done', date: date ?? defaultDate };
   return saveMilestone(state, { id, caseId, values }, context);
 }
 

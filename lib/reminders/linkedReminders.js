@@ -37,7 +37,7 @@ export function selectLinkedReminder(state, { id, caseId }) {
 }
 
 /**
- * Returns the changes that store `record` and bring its linked reminder in line with it.
+ * Returns the changes that store `record` and synchronize its linked reminder.
  * `previousRecord` is undefined for a new record. `notificationOffsetDays` is an array to set the
  * reminder, null to remove it, or undefined to keep it as it is.
  */
@@ -53,16 +53,16 @@ export function putDatedRecord(state, input, { createId, currentDateTime }) {
     return [...recordChanges, ...removals];
   }
 
-  const fireAt = joinDateTime(date, time ?? DEFAULT_NOTIFICATION_TIME);
+  const previousFields = previousReminder && getDatedFields(type, previousRecord);
   const snoozedUntil =
-    fireAt === previousReminder?.fireAt
+    previousFields?.date === date && previousFields.time === time
       ? previousReminder.snoozedUntil
       : findSameDayNotificationTime({ date, time }, currentDateTime);
   const reminder = {
     id: previousReminder?.id ?? createId(),
     caseId: record.caseId,
     title,
-    fireAt,
+    fireAt: joinDateTime(date, time ?? DEFAULT_NOTIFICATION_TIME),
     done,
     linkedRecord: { type, id: record.id },
     notificationOffsetDays,

@@ -46,12 +46,12 @@ export function findSameDayNotificationTime(due, currentDateTime) {
   return addElapsedMinutes(currentDateTime, delayMinutes);
 }
 
-/** Returns when a linked reminder saved at `currentDateTime` first notifies, or null for never. */
-export function findFirstNotificationTime(due, notificationOffsetDays, currentDateTime) {
+/** Returns the first of `listLinkedNotificationTimes` after `currentDateTime`, or undefined. */
+export function findNextNotificationTime(due, notificationOffsetDays, currentDateTime) {
   const futureTimes = listLinkedNotificationTimes(due, notificationOffsetDays).filter(
     (dateTime) => dateTime > currentDateTime,
   );
-  return min(futureTimes) ?? findSameDayNotificationTime(due, currentDateTime);
+  return min(futureTimes);
 }
 
 /** Returns the offsets, in days before `date`, that have not passed at `currentDateTime`. */

@@ -1,15 +1,29 @@
 import { screen } from '@testing-library/react-native';
-import { listScheduledTimes } from '../../support/notifications.js';
+import {
+  buildLinkedReminder,
+  createServicesWithPermission,
+  listScheduledTimes,
+} from '../../support/notifications.js';
 import { buildCase, buildDocument, buildMilestone, buildReminder } from '../../support/records.js';
 import { renderApp } from '../../support/renderApp.js';
 import { readStoredRecords } from '../../support/repository.js';
-import { enterText, pickDateOrTime, pressButton, pressControl } from '../../support/userActions.js';
+import {
+  enterText,
+  pickDateOrTime,
+  pressButton,
+  pressControl,
+  setSwitch,
+} from '../../support/userActions.js';
 
-function renderCase(path = '', records = {}) {
-  return renderApp({ url: `/cases/case-1${path}`, records: { cases: [buildCase()], ...records } });
+function renderCase(path = '', records = {}, permission = 'undetermined') {
+  return renderApp({
+    url: `/cases/case-1${path}`,
+    records: { cases: [buildCase()], ...records },
+    services: createServicesWithPermission(permission),
+  });
 }
 
-test('a deadline with three advance alerts takes three taps besides its name and date', async () => {
+test('a deadline with three advance notifications takes three taps besides its name and date', async () => {
   const services = await renderCase();
 
   await pressButton('Add milestone');
@@ -26,20 +40,63 @@ test('a deadline with three advance alerts takes three taps besides its name and
   ]);
 });
 
-test('lead times that have passed are not offered', async () => {
+test('offsets that have passed are not offered', async () => {
   await renderCase('/milestones/new?type=deadline&date=2027-01-12');
 
   const labels = screen.getAllByText(/days? before$/).map(({ props }) => props.children);
   expect(labels).toEqual(['3 days before', '1 day before']);
 });
 
-test('a change of type keeps the lead times that the user chose', async () => {
+test('a change of type keeps the offsets that the user chose', async () => {
   await renderCase('/milestones/new?type=deadline&date=2027-03-31');
   await pressControl('checkbox', '14 days before');
 
   await pressControl('radio', 'Interview');
 
   expect(screen.getByRole('checkbox', { name: '14 days before' })).toBeChecked();
+});
+
+test('a step with "Remind me" on gets the default offsets when it becomes a deadline', async () => {
+  await renderCase('/milestones/new?date=2027-03-31');
+  await setSwitch('Remind me', true);
+
+  await pressControl('radio', 'Deadline');
+
+  expect(screen.getByRole('checkbox', { name: '30 days before' })).toBeChecked();
+});
+
+test('selecting the current type again keeps the reminder', async () => {
+  await renderCase('/milestones/new?date=2027-03-31');
+  await setSwitch('Remind me', true);
+
+  await pressControl('radio', 'Step');
+
+  expect(screen.getByText('Next alert: Mar 31, 2027, 9:00 AM')).toBeOnTheScreen();
+});
+
+test('the form names no next notification after the last one was sent', async () => {
+  const milestone = buildMilestone({ type: 'deadline', date: '2027-01-07' });
+
+  await renderCase('/milestones/milestone-1', {
+    milestones: [milestone],
+    reminders: [buildLinkedReminder(milestone)],
+  });
+
+  expect(screen.getByText(/alert times for this date have passed/)).toBeOnTheScreen();
+});
+
+test('the form says that notifications are denied', async () => {
+  const records = { reminders: [buildReminder()] };
+
+  await renderCase('/milestones/new?type=deadline&date=2027-03-31', records, 'denied');
+
+  expect(screen.getByText(/Alerts are off/)).toBeOnTheScreen();
+});
+
+test('the form ignores the denied status that Android reports before the first reminder', async () => {
+  await renderCase('/milestones/new?type=deadline&date=2027-03-31', {}, 'denied');
+
+  expect(screen.getByText('Next alert: Mar 1, 2027, 9:00 AM')).toBeOnTheScreen();
 });
 
 test('an appointment stores its time and location', async () => {
@@ -55,7 +112,7 @@ test('an appointment stores its time and location', async () => {
   ]);
 });
 
-test('an undated interview gets its default alerts with its first date', async () => {
+test('an undated interview gets its default reminder with its first date', async () => {
   const milestones = [buildMilestone({ type: 'interview', date: null })];
   const services = await renderCase('/milestones/milestone-1', { milestones });
   await pickDateOrTime('Date', '2027-03-10');
@@ -108,6 +165,15 @@ test('one tap marks an undated step done today', async () => {
   expect(readStoredRecords(services, 'milestones')).toMatchObject([
     { state: 'done', date: '2027-01-07' },
   ]);
+});
+
+test('an undated interview stays undated when it is marked done', async () => {
+  const milestones = [buildMilestone({ type: 'interview', date: null })];
+  const services = await renderCase('', { milestones });
+
+  await pressControl('checkbox', 'Done: Biometrics');
+
+  expect(readStoredRecords(services, 'milestones')).toMatchObject([{ state: 'done', date: null }]);
 });
 
 test('the timeline shows the days between done steps', async () => {

@@ -80,6 +80,15 @@ test('an appointment entered 40 minutes ahead notifies before it starts', async 
   assert.deepEqual(listScheduledTimes(services), ['2027-01-07T10:20']);
 });
 
+test('an appointment that gets a 09:00 start time at 08:00 notifies before it starts', async () => {
+  const { services, commit } = await scheduleMilestone({ type: 'appointment', date: '2027-01-08' });
+  services.clock.setDateTime('2027-01-08T08:00');
+
+  await commit(saveMilestone, { ...REFERENCE, values: { startTime: '09:00' } });
+
+  assert.deepEqual(listScheduledTimes(services), ['2027-01-08T08:30']);
+});
+
 test('notification text holds the type and time, and nothing that the user typed', async () => {
   const { services } = await scheduleMilestone({ name: 'Ana’s RFE, IOE1234567890' });
 
