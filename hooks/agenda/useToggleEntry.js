@@ -6,6 +6,14 @@ import { useCommit } from '../useCommit.js';
 import { useToast } from '../useToast.js';
 import { useDoubleTapGuard } from './useDoubleTapGuard.js';
 
+// Done on a linked reminder can be mistaken for dismissing one of its notifications.
+function getCompletionMessageKey({ type, reminder, isOverdue }) {
+  if (type === 'document') {
+    return 'agenda.archived';
+  }
+  return reminder?.linkedRecord && !isOverdue ? 'agenda.completedWithReminder' : 'agenda.completed';
+}
+
 /** Returns `toggleEntry(entry)`, which completes an entry with Undo, or reopens a done one. */
 export function useToggleEntry() {
   const { t } = useTranslation();
@@ -13,20 +21,19 @@ export function useToggleEntry() {
   const commitWithReminder = useCommitWithReminder();
   const showToast = useToast();
   const maskText = useMaskText();
-  const runOnce = useDoubleTapGuard();
+  const runThrottledTask = useDoubleTapGuard();
 
   async function completeWithUndo(entry) {
     if (await commit(completeEntry, entry)) {
-      const messageKey = entry.type === 'document' ? 'agenda.archived' : 'agenda.completed';
       showToast({
-        message: t(messageKey, { title: maskText(entry.title) }),
+        message: t(getCompletionMessageKey(entry), { title: maskText(entry.title) }),
         action: { title: t('common.undo'), onPress: () => commit(reopenEntry, entry) },
       });
     }
   }
 
   return (entry) =>
-    runOnce(() =>
+    runThrottledTask(() =>
       entry.isDone ? commitWithReminder(reopenEntry, entry) : completeWithUndo(entry),
     );
 }

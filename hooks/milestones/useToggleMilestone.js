@@ -9,7 +9,7 @@ export function useToggleMilestone() {
   const { t } = useTranslation();
   const commit = useCommitWithReminder();
   const showToast = useToast();
-  const runOnce = useDoubleTapGuard();
+  const runThrottledTask = useDoubleTapGuard();
 
   async function completeWithUndo(milestone) {
     if (await commit(completeMilestone, milestone)) {
@@ -21,7 +21,7 @@ export function useToggleMilestone() {
   }
 
   return (milestone) =>
-    runOnce(() =>
+    runThrottledTask(() =>
       milestone.state === 'done' ? commit(reopenMilestone, milestone) : completeWithUndo(milestone),
     );
 }

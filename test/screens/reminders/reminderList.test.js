@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { leaveAndReturn } from '../../support/foreground.js';
-import { createServicesWithPermission, listScheduledTimes } from '../../support/notifications.js';
-import { buildCase, buildReminder } from '../../support/records.js';
+import {
+  buildLinkedReminder,
+  createServicesWithPermission,
+  listScheduledTimes,
+} from '../../support/notifications.js';
+import { buildCase, buildMilestone, buildReminder } from '../../support/records.js';
 import { renderApp } from '../../support/renderApp.js';
 import { pressButton } from '../../support/userActions.js';
 
@@ -35,6 +39,22 @@ test('Done on a repeating reminder shows its next occurrence', async () => {
   expect(screen.getByText('Weekly · Jan 12, 2027, 9:00 AM')).toBeOnTheScreen();
 });
 
+test('Done on an upcoming interview says that its notifications end', async () => {
+  const milestone = buildMilestone({ name: 'Field office', type: 'interview' });
+  await renderApp({
+    url: '/reminders',
+    records: {
+      cases: [buildCase()],
+      milestones: [milestone],
+      reminders: [buildLinkedReminder(milestone)],
+    },
+  });
+
+  await pressButton('Done: Field office');
+
+  expect(screen.getByText(/will send no more alerts/)).toBeOnTheScreen();
+});
+
 test('reopening a done reminder schedules it again', async () => {
   const services = await renderReminders([buildReminder({ done: true })]);
 
@@ -59,7 +79,7 @@ test('the "Alerts off" banner clears once permission is granted', async () => {
   expect(screen.queryByText('Alerts off')).toBeNull();
 });
 
-test('reminders stored before any prompt offer to turn alerts on', async () => {
+test('reminders stored before any prompt offer to enable notifications', async () => {
   const services = await renderReminders([buildReminder()], 'undetermined');
 
   await pressButton('Turn on alerts');
