@@ -21,7 +21,7 @@ export default function CalculatorRoute() {
             key={id}
             title={t(`calculator.rules.${id}.title`)}
             subtitle={t('officialSources.form', { number: formNumber })}
-            onPress={() => router.push(`/calculator/${id}`)}
+            onPress={() => router.navigate(`/calculator/${id}`)}
           />
         ))}
       </ListGroup>

@@ -46,7 +46,7 @@ export const AgendaCard = memo(function AgendaCard({ entry, onToggle }) {
     <StripeCard
       tone={getEntryTone(entry)}
       actions={actions}
-      onPress={() => router.push(getRecordRoute(entry.collection, entry))}
+      onPress={() => router.navigate(getRecordRoute(entry.collection, entry))}
     >
       <Row wraps gap="xs">
         <Text variant="strong" style={styles.title}>

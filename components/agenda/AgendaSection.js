@@ -16,7 +16,7 @@ export function AgendaSection({ title, entries, listRoute, emptyIcon, emptyMessa
       variant="link"
       title={t('common.seeAll')}
       label={t('common.seeAllNamed', { name: title })}
-      onPress={() => router.push(listRoute)}
+      onPress={() => router.navigate(listRoute)}
     />
   );
 

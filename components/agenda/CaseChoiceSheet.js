@@ -18,7 +18,7 @@ export function CaseChoiceSheet({ onSelect, onClose }) {
     const addAction = {
       icon: 'plus',
       title: t('cases.add'),
-      onPress: () => router.push('/cases/new'),
+      onPress: () => router.navigate('/cases/new'),
     };
     return (
       <ActionSheet title={t('cases.empty.title')} actions={[addAction]} onClose={onClose}>

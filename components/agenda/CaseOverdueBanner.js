@@ -20,7 +20,7 @@ export function CaseOverdueBanner({ caseId }) {
       title={t('agenda.caseOverdue.title', { count: overdue.length })}
       action={{
         title: t('agenda.caseOverdue.action'),
-        onPress: () => router.push(`/agenda?caseId=${caseId}`),
+        onPress: () => router.navigate(`/agenda?caseId=${caseId}`),
       }}
     />
   );

@@ -28,7 +28,7 @@ export function NextDateRow({ caseId }) {
         variant="plain"
         icon="chevron-right"
         label={t('agenda.nextDate.open')}
-        onPress={() => router.push(getRecordRoute(collection, entry))}
+        onPress={() => router.navigate(getRecordRoute(collection, entry))}
       />
     </DetailRow>
   );

@@ -14,7 +14,7 @@ export function OpenNoticeButton({ documentId, name, variant = 'link' }) {
       icon="file-text"
       title={title}
       label={t('agenda.actions.label', { action: title, name })}
-      onPress={() => router.push(getRecordRoute('documents', { id: documentId }))}
+      onPress={() => router.navigate(getRecordRoute('documents', { id: documentId }))}
     />
   );
 }

@@ -83,7 +83,11 @@ export function CalculatorForm({ rule }) {
           {canSave ? (
             <CaseField control={control} />
           ) : (
-            <Button icon="plus" title={t('cases.add')} onPress={() => router.push('/cases/new')} />
+            <Button
+              icon="plus"
+              title={t('cases.add')}
+              onPress={() => router.navigate('/cases/new')}
+            />
           )}
           <SampleCaseBanner caseId={caseId} />
         </Card>

@@ -30,7 +30,9 @@ export function AddEntryButton({ date }) {
       openInCase((caseId) => `/cases/${caseId}/milestones/new?type=${type}&date=${date}`),
     ),
   );
-  const reminderAction = createAction('reminder', () => router.push(`/reminders/new?date=${date}`));
+  const reminderAction = createAction('reminder', () =>
+    router.navigate(`/reminders/new?date=${date}`),
+  );
   const actions = isPast ? milestoneActions : [reminderAction, ...milestoneActions];
 
   return (

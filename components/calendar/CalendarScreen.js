@@ -72,7 +72,7 @@ export function CalendarScreen() {
             variant="secondary"
             icon="hash"
             title={t('calculator.title')}
-            onPress={() => router.push('/calculator')}
+            onPress={() => router.navigate('/calculator')}
           />
         </Column>
       }

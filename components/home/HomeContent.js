@@ -40,7 +40,11 @@ export function HomeContent({ hasCases }) {
       {!hasCases && (
         <Card title={t('home.empty.title')}>
           <Text tone="muted">{t('home.empty.message')}</Text>
-          <Button icon="plus" title={t('cases.add')} onPress={() => router.push('/cases/new')} />
+          <Button
+            icon="plus"
+            title={t('cases.add')}
+            onPress={() => router.navigate('/cases/new')}
+          />
         </Card>
       )}
       <QuickActions />

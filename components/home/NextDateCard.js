@@ -63,7 +63,7 @@ export function NextDateCard({ entry, onToggle }) {
     <Card style={styles.card}>
       <Touchable
         style={styles.content}
-        onPress={() => router.push(getRecordRoute(entry.collection, entry))}
+        onPress={() => router.navigate(getRecordRoute(entry.collection, entry))}
       >
         <Row wraps gap="md" style={styles.summary}>
           <Countdown dayCount={dayCount} />

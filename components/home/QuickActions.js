@@ -38,7 +38,7 @@ export function QuickActions() {
       <ActionTile
         icon="bell"
         title={t('reminders.add')}
-        onPress={() => router.push('/reminders/new')}
+        onPress={() => router.navigate('/reminders/new')}
       />
       <ActionTile
         icon="edit-3"
@@ -53,17 +53,17 @@ export function QuickActions() {
       <ActionTile
         icon="list"
         title={t('home.actions.reminders')}
-        onPress={() => router.push('/reminders')}
+        onPress={() => router.navigate('/reminders')}
       />
       <ActionTile
         icon="hash"
         title={t('home.actions.calculator')}
-        onPress={() => router.push('/calculator')}
+        onPress={() => router.navigate('/calculator')}
       />
       <ActionTile
         icon="file-text"
         title={t('home.actions.documents')}
-        onPress={() => router.push('/documents')}
+        onPress={() => router.navigate('/documents')}
       />
       {sheetProps && <CaseChoiceSheet {...sheetProps} />}
       {isAddingDocument && <AddDocumentSheet onClose={() => setIsAddingDocument(false)} />}

@@ -24,7 +24,7 @@ export function CaseMilestonesSection({ caseId }) {
         <RoundButton
           icon="plus"
           label={t('milestones.add')}
-          onPress={() => router.push(`${listRoute}/new`)}
+          onPress={() => router.navigate(`${listRoute}/new`)}
         />
       }
     >

@@ -29,7 +29,7 @@ export function MilestoneCard({ milestone, status, elapsedDays, isNext, onToggle
       <Row gap="xs" style={styles.row}>
         <Touchable
           style={styles.content}
-          onPress={() => router.push(getRecordRoute('milestones', milestone))}
+          onPress={() => router.navigate(getRecordRoute('milestones', milestone))}
         >
           <Text variant="strong">{name}</Text>
           <Text variant="secondary" tone="muted">

@@ -35,7 +35,7 @@ export function MilestoneList({ caseRecord }) {
         <Button
           icon="plus"
           title={t('milestones.add')}
-          onPress={() => router.push(`/cases/${caseRecord.id}/milestones/new`)}
+          onPress={() => router.navigate(`/cases/${caseRecord.id}/milestones/new`)}
         />
       </ScreenFooter>
     </Screen>

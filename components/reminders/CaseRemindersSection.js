@@ -26,7 +26,7 @@ export function CaseRemindersSection({ caseId }) {
         <RoundButton
           icon="plus"
           label={t('reminders.add')}
-          onPress={() => router.push(`/reminders/new?caseId=${caseId}`)}
+          onPress={() => router.navigate(`/reminders/new?caseId=${caseId}`)}
         />
       }
     >

@@ -22,7 +22,7 @@ export function NotificationTapHandler() {
     }
     const reminder = listRecords(store.getState().reminders).find(({ id }) => id === reminderId);
     if (reminder) {
-      router.push(getReminderRoute(reminder));
+      router.navigate(getReminderRoute(reminder));
     } else {
       showToast({ message: t('reminders.notification.deleted') });
     }

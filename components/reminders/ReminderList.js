@@ -19,7 +19,7 @@ export function ReminderList({ caseRecord }) {
     <AgendaListScreen
       header={<StackHeader title={t('reminders.title')} subtitle={caseRecord?.title} />}
       footer={
-        <Button icon="plus" title={t('reminders.add')} onPress={() => router.push(newRoute)} />
+        <Button icon="plus" title={t('reminders.add')} onPress={() => router.navigate(newRoute)} />
       }
       entriesByGroup={entriesByGroup}
       emptyView={

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 import { buildLinkedReminder, createServicesWithPermission } from '../../support/notifications.js';
 import { buildCase, buildMilestone, buildReminder } from '../../support/records.js';
@@ -27,6 +28,27 @@ test('a tap on a notification opens its reminder', async () => {
   expect(screen).toHavePathname('/reminders/reminder-1');
 });
 
+test('a tap shows its own reminder while the form of another is open', async () => {
+  const reminders = [
+    buildReminder(),
+    buildReminder({ id: 'reminder-2', title: 'Call the lawyer' }),
+  ];
+  const { notifications } = await launchFromNotification('reminder-1', { ...RECORDS, reminders });
+
+  await act(async () => notifications.tapNotification({ reminderId: 'reminder-2' }));
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Call the lawyer');
+});
+
+test('a tap opens no second form for the reminder that is open', async () => {
+  const { notifications } = await launchFromNotification('reminder-1');
+  await act(async () => notifications.tapNotification({ reminderId: 'reminder-1' }));
+
+  await act(async () => router.back());
+
+  expect(screen).toHavePathname('/');
+});
+
 test('a tap that launches the app opens the linked record', async () => {
   await launchFromNotification(LINKED_REMINDER.id);
 
@@ -48,7 +70,7 @@ test('a tap for a deleted reminder says so', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/was deleted/);
 });
 
-test('Settings sends a test alert', async () => {
+test('Settings sends a test notification', async () => {
   const { notifications } = await renderApp({ url: '/settings' });
 
   await pressButton(/Send a test alert/);
@@ -56,7 +78,7 @@ test('Settings sends a test alert', async () => {
   expect(notifications.listScheduled()).toMatchObject([{ title: 'Test alert' }]);
 });
 
-test('a test alert without permission says why it was not sent', async () => {
+test('a test notification without permission says why it was not sent', async () => {
   await renderApp({ url: '/settings', services: createServicesWithPermission('denied') });
 
   await pressButton(/Send a test alert/);
