@@ -14,17 +14,17 @@ export function ClockProvider({ children }) {
 
   useEffect(() => {
     let timeoutId;
-    function updateAndScheduleNext() {
+    function updateDateTimeAndResetTimer() {
       const instant = clock.getCurrentInstant();
       const delayMs = millisecondsInMinute - (instant.getTime() % millisecondsInMinute);
       setCurrentDateTime(toLocalDateTime(instant));
       clearTimeout(timeoutId);
-      timeoutId = setTimeout(updateAndScheduleNext, delayMs);
+      timeoutId = setTimeout(updateDateTimeAndResetTimer, delayMs);
     }
 
-    updateAndScheduleNext();
+    updateDateTimeAndResetTimer();
     // Timers do not run in the background.
-    const unsubscribe = appState.subscribeToStatus(updateAndScheduleNext);
+    const unsubscribe = appState.subscribeToStatus(updateDateTimeAndResetTimer);
     return () => {
       clearTimeout(timeoutId);
       unsubscribe();

@@ -50,12 +50,12 @@ export function reopenEntry(state, entry, context) {
  * left out, since a card still expires after its case is closed.
  */
 export function listOpenCaseRecords(state, caseId) {
-  const listMatches = (collection, isOpen) =>
+  const filterRecords = (collection, isOpen) =>
     selectRecords(state, collection, caseId).filter(isOpen);
   return {
-    milestones: listMatches('milestones', (record) => record.state === 'planned' && record.date),
-    checklistItems: listMatches('checklistItems', (record) => !record.done),
-    reminders: listMatches('reminders', (record) => !record.done && !record.linkedRecord),
+    milestones: filterRecords('milestones', (record) => record.state === 'planned' && record.date),
+    checklistItems: filterRecords('checklistItems', (record) => !record.done),
+    reminders: filterRecords('reminders', (record) => !record.done && !record.linkedRecord),
   };
 }
 

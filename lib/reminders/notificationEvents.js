@@ -14,7 +14,7 @@ export function isActiveReminder(reminder) {
   return !reminder.done && !reminder.isSample;
 }
 
-function describeReminder(state, reminder) {
+function getEventFields(state, reminder) {
   const { linkedRecord, caseId, fireAt } = reminder;
   const milestone =
     linkedRecord?.type === 'milestone'
@@ -50,11 +50,11 @@ function findNextEvent({ reminder, type, due }, afterDateTime) {
   return { key, dateTime, reminder, type, due };
 }
 
-/** Yields the events later than `afterDateTime`, soonest first. Repeats make it endless. */
+/** Yields the events later than `afterDateTime`, soonest first. A repeat makes it infinite. */
 export function* generateNotificationEvents(state, afterDateTime) {
   const firstEvents = listRecords(state.reminders)
     .filter(isActiveReminder)
-    .map((reminder) => findNextEvent(describeReminder(state, reminder), afterDateTime));
+    .map((reminder) => findNextEvent(getEventFields(state, reminder), afterDateTime));
   const queue = sortBy(firstEvents.filter(Boolean), 'key');
 
   while (queue.length > 0) {

@@ -6,7 +6,7 @@ import { reconcileNotifications, TEST_NOTIFICATION_ID } from './reconcileNotific
 const TEST_NOTIFICATION_DELAY_SECONDS = 5;
 const INITIAL_STATUS = { permission: null, hasFailed: false, failedReminderIds: [] };
 
-/** Keeps the device's notifications in step with the records in `store`. */
+/** Synchronizes the device's notifications with the records in `store`. */
 export function createNotificationScheduler({ store, services, t }) {
   const { appState, clock, logger, notifications } = services;
   const statusStore = createStore(() => INITIAL_STATUS);

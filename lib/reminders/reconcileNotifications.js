@@ -4,7 +4,7 @@ import { getEventKey, planNotifications } from './notificationPlan.js';
 export const TEST_NOTIFICATION_ID = 'test';
 
 /** Returns the notifications that the device refused. One failure does not stop the others. */
-async function scheduleEach({ notifications, logger }, pendingNotifications) {
+async function scheduleNotifications({ notifications, logger }, pendingNotifications) {
   const failedNotifications = [];
   for (const notification of pendingNotifications) {
     try {
@@ -41,7 +41,7 @@ export async function reconcileNotifications(state, services, t, { shouldResched
   if ((await notifications.getPermission()) === 'undetermined') {
     return [];
   }
-  return scheduleEach(
+  return scheduleNotifications(
     services,
     expectedNotifications.filter(({ id }) => shouldRescheduleAll || !scheduledIds.includes(id)),
   );

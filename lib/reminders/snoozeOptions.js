@@ -18,13 +18,13 @@ export function listSnoozeOptions(entry, currentDateTime) {
       ? max([currentDateTime, joinDateTime(entry.date, entry.time)])
       : currentDateTime;
   const startDate = splitDateTime(startDateTime).date;
-  const getMorningAfter = (dayCount) =>
+  const getDateTimeAfterDays = (dayCount) =>
     joinDateTime(addCalendarDays(startDate, dayCount), DEFAULT_NOTIFICATION_TIME);
 
   return [
     { name: 'oneHour', dateTime: addElapsedMinutes(startDateTime, minutesInHour) },
-    { name: 'oneDay', dateTime: getMorningAfter(1) },
-    { name: 'threeDays', dateTime: getMorningAfter(3) },
-    { name: 'oneWeek', dateTime: getMorningAfter(7) },
+    { name: 'oneDay', dateTime: getDateTimeAfterDays(1) },
+    { name: 'threeDays', dateTime: getDateTimeAfterDays(3) },
+    { name: 'oneWeek', dateTime: getDateTimeAfterDays(7) },
   ];
 }

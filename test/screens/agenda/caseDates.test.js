@@ -58,7 +58,7 @@ test('closing a case offers to complete its open items and reminders', async () 
   expect(listScheduledTimes(services)).toEqual([]);
 });
 
-test('declining the offer keeps the alerts', async () => {
+test('declining the offer keeps the notifications', async () => {
   const services = await renderCaseDetail();
   await changeStatus('Closed');
 

@@ -44,7 +44,7 @@ test('what comes next includes later months', async () => {
   expect(screen.getByText('Step · Mar 4, 2027')).toBeOnTheScreen();
 });
 
-test("the profile filter hides other people's entries", async () => {
+test('the profile filter hides the entries of other profiles', async () => {
   await renderCalendar({
     profiles: [buildProfile()],
     milestones: [buildMilestone()],
