@@ -18,6 +18,7 @@ import { PdfView } from './PdfView.js';
 import { pickers } from './pickers.js';
 import { printing } from './printing.js';
 import { createRulesFeed } from './rulesFeed.js';
+import { sampleFiles } from './sampleFiles.js';
 import { screenPrivacy } from './screenPrivacy.js';
 import { screenReader } from './screenReader.js';
 import { secureStorage } from './secureStorage.js';
@@ -46,6 +47,7 @@ export function createDeviceServices() {
     pickers,
     printing,
     rulesFeed: createRulesFeed(),
+    sampleFiles,
     screenPrivacy,
     screenReader,
     secureStorage,

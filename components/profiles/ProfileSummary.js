@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { formatCalendarDate } from '../../lib/dates/dateText.js';
 import { maskANumber } from '../../lib/identifiers/masking.js';
 import { MaskedDetailRow } from '../identifiers/MaskedDetailRow.js';
+import { SampleBadge } from '../sample/SampleBadge.js';
 import { Avatar } from '../ui/Avatar.js';
 import { Card } from '../ui/Card.js';
 import { DetailRow } from '../ui/DetailRow.js';
@@ -19,9 +20,12 @@ export function ProfileSummary({ profile }) {
         <Avatar name={name} />
         <View style={layoutStyles.fill}>
           <Text variant="strong">{name}</Text>
-          <Text variant="secondary" tone="muted">
-            {t(`profiles.relations.${relation}`)}
-          </Text>
+          <Row wraps>
+            <Text variant="secondary" tone="muted">
+              {t(`profiles.relations.${relation}`)}
+            </Text>
+            <SampleBadge record={profile} />
+          </Row>
         </View>
       </Row>
       {dob && <DetailRow label={t('profiles.fields.dob')} value={formatCalendarDate(dob)} />}

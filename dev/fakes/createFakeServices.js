@@ -15,6 +15,7 @@ import { createFakeNotifications } from './notifications.js';
 import { createFakePickers } from './pickers.js';
 import { createFakePrinting } from './printing.js';
 import { createFakeRulesFeed } from './rulesFeed.js';
+import { createFakeSampleFiles } from './sampleFiles.js';
 import { createFakeScreenPrivacy } from './screenPrivacy.js';
 import { createFakeSecureStorage } from './secureStorage.js';
 import { createFakeSharing } from './sharing.js';
@@ -44,6 +45,7 @@ export function createFakeServices() {
     pickers: createFakePickers(files),
     printing: createFakePrinting(files),
     rulesFeed: createFakeRulesFeed(),
+    sampleFiles: createFakeSampleFiles(files),
     screenPrivacy: createFakeScreenPrivacy(),
     screenReader: fakeScreenReader,
     secureStorage: createFakeSecureStorage(),

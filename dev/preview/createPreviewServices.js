@@ -5,6 +5,7 @@ import { crypto } from '../../services/crypto.js';
 import { haptics } from '../../services/haptics.js';
 import { images } from '../../services/images.js';
 import { logger } from '../../services/logger.js';
+import { sampleFiles } from '../../services/sampleFiles.js';
 import { speech } from '../../services/speech.js';
 import { createFakeBilling } from '../fakes/billing.js';
 import { createFakeDeviceAuthentication } from '../fakes/deviceAuthentication.js';
@@ -52,6 +53,7 @@ export function createPreviewServices(query) {
     pickers: createBrowserPickers(query),
     printing: createFakePrinting(files),
     rulesFeed: createFakeRulesFeed({ outcome: query.get('feed') ?? 'list' }),
+    sampleFiles,
     screenPrivacy: createFakeScreenPrivacy(),
     screenReader: fakeScreenReader,
     secureStorage: browserSecureStorage,
