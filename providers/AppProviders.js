@@ -1,6 +1,7 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { AppearanceProvider } from './AppearanceProvider.js';
+import { AppLockProvider } from './AppLockProvider.js';
 import { ClockProvider } from './ClockProvider.js';
 import { NotificationsProvider } from './NotificationsProvider.js';
 import { OverlayProvider } from './OverlayProvider.js';
@@ -20,7 +21,9 @@ export function AppProviders({ services, children }) {
                 <AppearanceProvider>
                   <GestureHandlerRootView>
                     <KeyboardProvider>
-                      <OverlayProvider>{children}</OverlayProvider>
+                      <OverlayProvider>
+                        <AppLockProvider>{children}</AppLockProvider>
+                      </OverlayProvider>
                     </KeyboardProvider>
                   </GestureHandlerRootView>
                 </AppearanceProvider>

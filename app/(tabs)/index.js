@@ -1,8 +1,10 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { BackupNotice } from '../../components/backup/BackupNotice.js';
 import { UnfinishedScanBanner } from '../../components/documents/UnfinishedScanBanner.js';
 import { HomeContent } from '../../components/home/HomeContent.js';
 import { NotificationBanner } from '../../components/reminders/NotificationBanner.js';
+import { ExploreSampleButton } from '../../components/sample/ExploreSampleButton.js';
 import { Button } from '../../components/ui/Button.js';
 import { EmptyView } from '../../components/ui/EmptyView.js';
 import { RoundButton } from '../../components/ui/RoundButton.js';
@@ -26,12 +28,12 @@ export default function HomeRoute() {
           <RoundButton
             icon="search"
             label={t('home.search')}
-            onPress={() => router.push('/search')}
+            onPress={() => router.navigate('/search')}
           />
           <RoundButton
             icon="settings"
             label={t('settings.title')}
-            onPress={() => router.push('/settings')}
+            onPress={() => router.navigate('/settings')}
           />
         </TabHeader>
       }
@@ -46,9 +48,15 @@ export default function HomeRoute() {
           title={t('home.empty.title')}
           message={t('home.empty.message')}
         >
-          <Button icon="plus" title={t('cases.add')} onPress={() => router.push('/cases/new')} />
+          <Button
+            icon="plus"
+            title={t('cases.add')}
+            onPress={() => router.navigate('/cases/new')}
+          />
+          <ExploreSampleButton />
         </EmptyView>
       )}
+      <BackupNotice />
     </ScrollScreen>
   );
 }

@@ -1,8 +1,9 @@
 import { useTheme } from '@rneui/themed';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useErrorReporter } from '../../hooks/useErrorReporter.js';
+import { useAppLockState } from '../../providers/AppLockProvider.js';
 import { useServices } from '../../providers/ServicesContext.js';
 import { Button } from './Button.js';
 import { Sheet } from './Sheet.js';
@@ -16,8 +17,16 @@ export function DateTimePicker({ title, mode, initialValue, maxDate, onSelect, o
   const { theme } = useTheme();
   const reportError = useErrorReporter();
   const { isDialog, Picker } = useServices().dateTimePicker;
+  const isLocked = useAppLockState((state) => state.isLocked);
   const [value, setValue] = useState(initialValue);
   const pickerProps = { mode, value, maxDate, onCancel: onClose };
+
+  // A native dialog has its own window, above the lock screen.
+  useEffect(() => {
+    if (isDialog && isLocked) {
+      onClose();
+    }
+  }, [isDialog, isLocked, onClose]);
 
   function selectValue(selectedValue) {
     onClose();

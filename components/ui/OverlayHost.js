@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useHardwareBack } from '../../hooks/useHardwareBack.js';
+import { useIsCovered } from '../../providers/AppLockProvider.js';
 import { useOverlayStore } from '../../providers/OverlayProvider.js';
 import { layoutStyles } from './Layout.js';
 import { Toast } from './Toast.js';
@@ -11,6 +13,7 @@ import { Toast } from './Toast.js';
  */
 export function OverlayHost({ children }) {
   const modalsById = useStore(useOverlayStore(), (state) => state.modalsById);
+  const isCovered = useIsCovered();
   const modals = Object.values(modalsById);
   const topModal = modals.at(-1);
   const hasModal = topModal !== undefined;
@@ -21,16 +24,7 @@ export function OverlayHost({ children }) {
     }
   }, [hasModal]);
 
-  useEffect(() => {
-    if (topModal === undefined || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      topModal.onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [topModal]);
+  useHardwareBack(hasModal && !isCovered, topModal?.onClose);
 
   return (
     <View style={layoutStyles.fill}>

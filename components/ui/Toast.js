@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { usePageStyle } from '../../hooks/usePageStyle.js';
 import { BORDER_WIDTH, CORNER_RADIUS, SPACE } from '../../lib/design/metrics.js';
 import { useColors } from '../../providers/AppearanceProvider.js';
+import { useIsCovered } from '../../providers/AppLockProvider.js';
 import { useOverlayStore } from '../../providers/OverlayProvider.js';
 import { Button } from './Button.js';
 import { Row } from './Layout.js';
@@ -24,7 +25,9 @@ export function Toast() {
   const pageStyle = usePageStyle();
   const insets = useSafeAreaInsets();
   const store = useOverlayStore();
-  const toast = useStore(store, (state) => state.toast);
+  const isCovered = useIsCovered();
+  // A toast waits for the app to be unlocked, since a screen reader would announce it.
+  const toast = useStore(store, (state) => (isCovered ? null : state.toast));
 
   useEffect(() => {
     if (toast === null) {

@@ -26,3 +26,12 @@ test('a link to a deleted case says that it is gone', async () => {
 
   expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
 });
+
+test('Back from restoring a backup returns to the disclaimer', async () => {
+  await launchApp(createFakeServices());
+  await pressButton('Restore a backup');
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
+});
