@@ -1,3 +1,4 @@
+import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import { files } from '../../services/files.js';
@@ -5,6 +6,7 @@ import { entryByUri, File } from '../support/fileSystemMock.js';
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-file-system', () => require('../support/fileSystemMock.js'));
+jest.mock('expo-file-system/legacy', () => ({ copyAsync: jest.fn() }));
 jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
 
 const BYTES = Uint8Array.of(1, 2, 3);
@@ -91,4 +93,43 @@ test('only iOS has its inbox of picked documents emptied', async () => {
   await files.deleteLibraryCaches();
 
   expect(entryByUri.has(inboxUri)).toBe(Platform.OS !== 'ios');
+});
+
+test('bytes are appended to the end of a stored file', async () => {
+  await files.writeFile('documents/page.jpg', BYTES);
+
+  await files.appendToFile('documents/page.jpg', Uint8Array.of(4));
+
+  const { content } = entryByUri.get(files.getUri('documents/page.jpg'));
+  expect(content).toEqual(Uint8Array.of(1, 2, 3, 4));
+});
+
+test('appending to a deleted temporary file rejects without opening it', async () => {
+  const openFile = jest.spyOn(File.prototype, 'open');
+  const uri = await files.writeTemporaryFile('Backup.casefold', BYTES);
+  await files.deleteTemporaryFile(uri);
+
+  await expect(files.appendToTemporaryFile(uri, BYTES)).rejects.toThrow('No file');
+
+  expect(openFile).not.toHaveBeenCalled();
+});
+
+test('only Android copies a large picked file, into a cache that launch empties', async () => {
+  const uri = await files.resolvePickedUri(PICKED_URI);
+
+  const isAndroid = Platform.OS === 'android';
+  expect(copyAsync.mock.calls).toEqual(isAndroid ? [[{ from: PICKED_URI, to: uri }]] : []);
+  expect(uri).toContain(isAndroid ? 'file:///app/cache/DocumentPicker/' : PICKED_URI);
+});
+
+test('a failed copy on Android leaves no partial file', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  copyAsync.mockImplementationOnce(async ({ to }) => {
+    createNativeFile(to);
+    throw new Error('ENOSPC');
+  });
+
+  await expect(files.resolvePickedUri('content://provider/1')).rejects.toThrow('ENOSPC');
+
+  expect([...entryByUri.values()].filter((entry) => entry.content)).toEqual([]);
 });

@@ -75,3 +75,13 @@ test('a pending error result rejects', async () => {
 
   await expect(pickers.takePendingPhotos()).rejects.toThrow('ERR_FAILED_TO_READ_FILE');
 });
+
+test('a large file is picked without a type filter or a copy', async () => {
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: URI, name: 'A.casefold' }],
+  });
+
+  expect(await pickers.pickLargeFile()).toEqual([{ uri: URI, name: 'A.casefold' }]);
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory: false });
+});

@@ -78,13 +78,18 @@ export class File extends Entry {
   }
 
   open() {
-    const { content } = requireEntry(this.uri);
+    const entry = requireEntry(this.uri);
+    const { content } = entry;
     return {
       offset: 0,
       size: content.length,
       close: () => undefined,
       readBytes(length) {
         return Uint8Array.from({ length }, (_, index) => content[this.offset + index]);
+      },
+      writeBytes(bytes) {
+        const suffix = content.slice(this.offset + bytes.length);
+        entry.content = Uint8Array.of(...content.slice(0, this.offset), ...bytes, ...suffix);
       },
     };
   }
