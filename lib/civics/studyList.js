@@ -3,11 +3,6 @@ import { listAcceptedAnswers } from './variableAnswers.js';
 
 export const STATUS_FILTERS = ['all', 'missed', 'unseen'];
 
-// People type "US" for "U.S.", and a straight apostrophe or none for a curly one.
-function removePunctuation(text) {
-  return text.replace(/[.,?#'‘’"“”()]/g, '');
-}
-
 function matchesStatusFilter(memoryState, statusFilter) {
   switch (statusFilter) {
     case 'missed':
@@ -21,7 +16,7 @@ function matchesStatusFilter(memoryState, statusFilter) {
 
 function getSearchText(question, settings) {
   const parts = [question.id, question.question, ...listAcceptedAnswers(question, settings)];
-  return normalizeSearchText(removePunctuation(parts.join(' ')));
+  return normalizeSearchText(parts.join(' '));
 }
 
 /** Adds `searchText` to each of `entries` (see `joinMemoryStates`), once for all keystrokes. */
@@ -34,7 +29,7 @@ export function indexStudyEntries(entries, settings) {
 
 /** Filters the result of `indexStudyEntries`. A null `category` matches every question. */
 export function filterStudyEntries(entries, { query, category, statusFilter }) {
-  const terms = parseSearchTerms(removePunctuation(query));
+  const terms = parseSearchTerms(query);
   return entries.filter(
     ({ question, memoryState, searchText }) =>
       (category === null || question.category === category) &&

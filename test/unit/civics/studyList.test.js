@@ -30,3 +30,7 @@ test('search treats straight and curly apostrophes alike', () => {
 test('search matches the capital of the learner without its accents', () => {
   assert.deepEqual(searchIds('hagatna'), [62]);
 });
+
+test('search matches an abbreviation without its periods', () => {
+  assert.deepEqual(searchIds('capital washington dc'), [119]);
+});
