@@ -1,4 +1,4 @@
-import orderBy from 'lodash/orderBy.js';
+import sortBy from 'lodash/sortBy.js';
 import { FINISHED_CASE_STATUSES } from '../cases/caseSchema.js';
 import { listUpcomingMilestones } from '../milestones/milestoneLists.js';
 import { listRecords, selectRecords } from '../storage/selectors.js';
@@ -12,27 +12,26 @@ export function getTestVersion(filedDate) {
   return filedDate !== null && filedDate < FIRST_2025_TEST_FILING_DATE ? '2008' : '2025';
 }
 
-/** Returns the open N-400 cases, newest first. Sample cases count only if no real N-400 exists. */
+/** Returns the open N-400 cases, oldest first. Sample cases count only if no real N-400 exists. */
 export function listNaturalizationCases(cases) {
   const n400Cases = cases.filter(({ formType }) => formType === 'N-400');
   const realCases = n400Cases.filter(({ isSample }) => !isSample);
   const candidates = realCases.length > 0 ? realCases : n400Cases;
   const openCases = candidates.filter(({ status }) => !FINISHED_CASE_STATUSES.includes(status));
-  return orderBy(openCases, 'createdAt', 'desc');
+  return sortBy(openCases, 'createdAt');
 }
 
-/** Returns the case that the learner chose, or without a choice every case that could be theirs. */
-function listLearnerCases(state) {
-  const cases = listNaturalizationCases(listRecords(state.cases));
-  const { sourceCaseId } = selectCivicsSettings(state);
-  const chosenCase = cases.find(({ id }) => id === sourceCaseId);
-  return chosenCase ? [chosenCase] : cases;
-}
-
-/** Returns the case whose filing date decides the test version, or undefined. */
+/**
+ * Returns the case whose filing date determines the test version, or undefined. The default is the
+ * oldest case, so that adding a relative's N-400 does not change the version.
+ */
 export function selectSourceCase(state) {
-  const isChosenManually = selectCivicsSettings(state).testVersion !== null;
-  return isChosenManually ? undefined : listLearnerCases(state)[0];
+  const { testVersion, sourceCaseId } = selectCivicsSettings(state);
+  if (testVersion !== null) {
+    return undefined;
+  }
+  const cases = listNaturalizationCases(listRecords(state.cases));
+  return cases.find(({ id }) => id === sourceCaseId) ?? cases[0];
 }
 
 export function selectTestVersion(state) {
@@ -40,9 +39,10 @@ export function selectTestVersion(state) {
   return selectCivicsSettings(state).testVersion ?? getTestVersion(filedDate);
 }
 
-/** Returns the milestone of the next naturalization interview, or undefined. */
+/** Returns the next interview milestone of the source case or, without one, of any open N-400. */
 export function selectNextInterview(state, today) {
-  const cases = listLearnerCases(state);
+  const sourceCase = selectSourceCase(state);
+  const cases = sourceCase ? [sourceCase] : listNaturalizationCases(listRecords(state.cases));
   const milestones = cases.flatMap(({ id }) => selectRecords(state, 'milestones', id));
   const interviews = milestones.filter(({ type }) => type === 'interview');
   return listUpcomingMilestones(interviews, today)[0];

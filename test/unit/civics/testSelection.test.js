@@ -58,8 +58,14 @@ test('a sample N-400 does not decide the test when a real one exists', async () 
 test('the chosen one of two N-400 cases decides the test', async () => {
   const state = await createState({
     cases: [EARLY_CASE, NEWER_CASE],
-    civicsSettings: [buildCivicsSettings({ sourceCaseId: EARLY_CASE.id })],
+    civicsSettings: [buildCivicsSettings({ sourceCaseId: NEWER_CASE.id })],
   });
+
+  assert.equal(selectTestVersion(state), '2025');
+});
+
+test('adding a second N-400 does not change the test', async () => {
+  const state = await createState({ cases: [EARLY_CASE, NEWER_CASE] });
 
   assert.equal(selectTestVersion(state), '2008');
 });
@@ -91,6 +97,25 @@ test('the next interview is the earliest upcoming interview of an N-400', async 
       buildMilestone({ id: 'other-form', caseId: 'case-2', type: 'interview', date: '2027-01-09' }),
       buildMilestone({ id: 'expected', type: 'interview', date: '2027-02-01' }),
     ],
+  });
+
+  assert.equal(selectNextInterview(state, '2027-01-07').id, 'expected');
+});
+
+test('the interview of an N-400 other than the source case is ignored', async () => {
+  const state = await createState({
+    cases: [EARLY_CASE, NEWER_CASE],
+    milestones: [buildMilestone({ caseId: NEWER_CASE.id, type: 'interview', date: '2027-02-01' })],
+  });
+
+  assert.equal(selectNextInterview(state, '2027-01-07'), undefined);
+});
+
+test('a manually chosen version keeps the next interview', async () => {
+  const state = await createState({
+    cases: [EARLY_CASE],
+    civicsSettings: [buildCivicsSettings({ testVersion: '2008' })],
+    milestones: [buildMilestone({ id: 'expected', type: 'interview', date: '2027-02-01' })],
   });
 
   assert.equal(selectNextInterview(state, '2027-01-07').id, 'expected');
