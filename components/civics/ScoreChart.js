@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
-import { useCivicsTest } from '../../hooks/civics/useCivicsTest.js';
-import { MAX_CHART_RESULT_COUNT } from '../../lib/civics/quizResults.js';
+import { formatResultScope, MAX_CHART_RESULT_COUNT } from '../../lib/civics/quizResults.js';
 import { getInterviewRules } from '../../lib/civics/quizzes.js';
-import { SPACE } from '../../lib/design/metrics.js';
+import { MAX_HEADER_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
 import { useColors } from '../../providers/AppearanceProvider.js';
 import { Card } from '../ui/Card.js';
 import { layoutStyles, Row } from '../ui/Layout.js';
@@ -33,7 +32,7 @@ function PassMarkLine({ y }) {
   );
 }
 
-function ScoreBar({ index, percentage, isAtPassMark }) {
+function ScoreBar({ index, percentage, isPassing }) {
   const colors = useColors();
   const height = Math.max((CHART_HEIGHT * percentage) / 100, MIN_BAR_HEIGHT);
   return (
@@ -43,21 +42,27 @@ function ScoreBar({ index, percentage, isAtPassMark }) {
       width={`${0.6 * COLUMN_PERCENTAGE}%`}
       height={height}
       rx={SPACE.xs}
-      fill={isAtPassMark ? colors.foreground.accent : colors.controlBorder}
+      fill={isPassing ? colors.foreground.accent : colors.controlBorder}
     />
   );
 }
 
-/** A bar for the score of each of `results`, against the pass mark. */
+/** Plots `results`, a non-empty result of `listChartResults`, against the pass mark. */
 export function ScoreChart({ results }) {
   const { t } = useTranslation();
-  const rules = getInterviewRules(useCivicsTest());
+  const rules = getInterviewRules(results[0]);
+  const scope = formatResultScope(results[0], t);
   const passPercentage = toPercentage(rules.passCount, rules.maxQuestionCount);
   const percentages = results.map(({ score, total }) => toPercentage(score, total));
   const labels = percentages.map((percentage) => t('civics.results.percentage', { percentage }));
 
   return (
     <Card>
+      {scope && (
+        <Text variant="secondaryStrong" tone="information">
+          {scope}
+        </Text>
+      )}
       <View
         accessible
         role="img"
@@ -69,7 +74,7 @@ export function ScoreChart({ results }) {
               key={index}
               index={index}
               percentage={percentage}
-              isAtPassMark={percentage >= passPercentage}
+              isPassing={percentage >= passPercentage}
             />
           ))}
           <PassMarkLine y={`${100 - passPercentage}%`} />
@@ -79,8 +84,7 @@ export function ScoreChart({ results }) {
             <Text
               key={index}
               variant="badge"
-              numberOfLines={1}
-              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               style={styles.label}
             >
               {label}

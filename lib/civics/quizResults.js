@@ -5,7 +5,8 @@ import { listTestQuestions } from './questionBanks.js';
 // All results share one storage key. This limit per test version keeps its value near 100 KB.
 export const MAX_RESULT_COUNT = 200;
 
-export const MAX_CHART_RESULT_COUNT = 6;
+// Five "100%" labels fit a screen width of 320 at their maximum font scale.
+export const MAX_CHART_RESULT_COUNT = 5;
 
 /** Returns the results of `testVersion`, newest first. */
 export function listVersionResults(results, testVersion) {
@@ -14,12 +15,14 @@ export function listVersionResults(results, testVersion) {
 }
 
 /**
- * Returns the latest of `sortedResults` to compare with the pass mark, oldest first. A review is
- * left out because its questions are not a random sample.
+ * Returns the latest of `sortedResults` to compare with the pass mark, oldest first. It excludes
+ * reviews, which are not random samples, and results whose `availableQuestionCount` differs from
+ * that of the newest.
  */
 export function listChartResults(sortedResults) {
-  return sortedResults
-    .filter(({ quizMode }) => quizMode !== 'review')
+  const results = sortedResults.filter(({ quizMode }) => quizMode !== 'review');
+  return results
+    .filter((result) => result.availableQuestionCount === results[0].availableQuestionCount)
     .slice(0, MAX_CHART_RESULT_COUNT)
     .reverse();
 }
@@ -30,7 +33,7 @@ export function hasReviewOnDate(results, date) {
   );
 }
 
-/** Returns text such as "from 30 of 128 questions", or null if `result` drew on the whole bank. */
+/** Returns text such as "From 30 of 128 questions", or null if `result` sampled the whole bank. */
 export function formatResultScope({ testVersion, isSeniorTest, availableQuestionCount }, t) {
   if (isSeniorTest) {
     return t('civics.result.seniorScope');

@@ -92,7 +92,31 @@ test('the chart has the scores of random quizzes only, oldest first', async () =
   expect(screen.getByLabelText(/oldest first: 50%, 80%$/)).toBeOnTheScreen();
 });
 
-test('a reopened free-tier result says how many questions it drew on', async () => {
+test('the chart of free-tier scores says how many questions were available', async () => {
+  await openPrep({ quizResults: [buildQuizResult()] });
+
+  expect(screen.getByText('From 30 of 128 questions')).toBeOnTheScreen();
+});
+
+test('the chart omits free-tier scores after a quiz on the whole bank', async () => {
+  const takenAt = createInstant('2027-01-06').toISOString();
+  await openPrep({
+    quizResults: [
+      buildQuizResult({ score: 10 }),
+      buildQuizResult({ id: 'premium', score: 4, availableQuestionCount: 128, takenAt }),
+    ],
+  });
+
+  expect(screen.getByLabelText(/oldest first: 40%$/)).toBeOnTheScreen();
+});
+
+test('a chart label has a maximum font scale', async () => {
+  await openPrep({ quizResults: [buildQuizResult({ score: 10 })] });
+
+  expect(screen.getByText('100%')).toHaveProp('maxFontSizeMultiplier');
+});
+
+test('a reopened free-tier result says how many questions were available', async () => {
   await openPrep({ quizResults: [buildQuizResult()] });
 
   await pressButton('See all: Past results');
