@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useQuiz } from '../../hooks/civics/useQuiz.js';
 import { countMarks, isQuizFinished, summarizeQuiz } from '../../lib/civics/quizzes.js';
+import { MAX_HEADER_FONT_SCALE } from '../../lib/design/metrics.js';
 import { Badge } from '../ui/Badge.js';
 import { Column, Row } from '../ui/Layout.js';
 import { ProgressBar } from '../ui/ProgressBar.js';
 import { StackHeader } from '../ui/StackHeader.js';
+import { Text } from '../ui/Text.js';
 import { QuestionScreen } from './QuestionScreen.js';
 import { ResultScreen } from './ResultScreen.js';
 import { UnavailableQuestionsScreen } from './UnavailableQuestionsScreen.js';
@@ -18,20 +21,22 @@ function formatPosition({ quizMode, questions, marks }, t) {
 function QuizProgress({ quiz }) {
   const { t } = useTranslation();
   const { correctCount, incorrectCount } = countMarks(quiz);
+  const positionText = formatPosition(quiz, t);
   return (
     <Column>
-      <ProgressBar
-        label={formatPosition(quiz, t)}
-        value={quiz.marks.length}
-        max={quiz.questions.length}
-      />
-      <Row wraps>
-        <Badge
-          tone="success"
-          icon="check"
-          text={t('civics.card.correctCount', { count: correctCount })}
-        />
-        <Badge icon="x" text={t('civics.card.incorrectCount', { count: incorrectCount })} />
+      <ProgressBar label={positionText} value={quiz.marks.length} max={quiz.questions.length} />
+      <Row wraps style={styles.counts}>
+        <Text variant="secondaryStrong" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          {positionText}
+        </Text>
+        <Row wraps>
+          <Badge
+            tone="success"
+            icon="check"
+            text={t('civics.card.correctCount', { count: correctCount })}
+          />
+          <Badge icon="x" text={t('civics.card.incorrectCount', { count: incorrectCount })} />
+        </Row>
       </Row>
     </Column>
   );
@@ -42,28 +47,21 @@ export function Quiz({ quizMode, questionIds, isListeningOnly }) {
   const { t } = useTranslation();
   const { quiz, markAnswer, undoLastMark, canUndo, wasUndone } = useQuiz(quizMode, questionIds);
   const title = t(`civics.modes.${quizMode}`);
-  const undoButton = canUndo && <UndoMarkButton onPress={undoLastMark} />;
+  const header = (
+    <StackHeader title={title}>{canUndo && <UndoMarkButton onPress={undoLastMark} />}</StackHeader>
+  );
 
   if (quiz.questions.length === 0) {
     return <UnavailableQuestionsScreen title={title} />;
   }
   if (isQuizFinished(quiz)) {
-    return (
-      <ResultScreen
-        header={<StackHeader title={title}>{undoButton}</StackHeader>}
-        result={summarizeQuiz(quiz)}
-      />
-    );
+    return <ResultScreen header={header} result={summarizeQuiz(quiz)} />;
   }
   const question = quiz.questions[quiz.marks.length];
   return (
     <QuestionScreen
       key={question.id}
-      header={
-        <StackHeader title={title} subtitle={formatPosition(quiz, t)}>
-          {undoButton}
-        </StackHeader>
-      }
+      header={header}
       question={question}
       isInitiallyRevealed={wasUndone}
       isListeningOnly={isListeningOnly}
@@ -73,3 +71,5 @@ export function Quiz({ quizMode, questionIds, isListeningOnly }) {
     </QuestionScreen>
   );
 }
+
+const styles = StyleSheet.create({ counts: { justifyContent: 'space-between' } });

@@ -4,12 +4,14 @@ import { useCivicsTest } from '../../hooks/civics/useCivicsTest.js';
 import { useUndoableMark } from '../../hooks/civics/useUndoableMark.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { saveMark } from '../../lib/civics/markOperations.js';
+import { MAX_HEADER_FONT_SCALE } from '../../lib/design/metrics.js';
 import { Button } from '../ui/Button.js';
 import { EmptyView } from '../ui/EmptyView.js';
 import { layoutStyles, Row } from '../ui/Layout.js';
 import { RoundButton } from '../ui/RoundButton.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';
 import { StackHeader } from '../ui/StackHeader.js';
+import { Text } from '../ui/Text.js';
 import { GuardedButton } from './LargeButton.js';
 import { QuestionScreen } from './QuestionScreen.js';
 import { UndoMarkButton } from './UndoMarkButton.js';
@@ -58,7 +60,6 @@ export function StudyDeck({ questions, initialIndex }) {
   const { commitMark, undoMark, canUndo, wasUndone } = useUndoableMark();
   const [index, setIndex] = useState(initialIndex);
   const [markedIndex, setMarkedIndex] = useState(null);
-  const isAtEnd = index >= questions.length;
 
   async function markAnswer(isCorrect) {
     if (await commitMark(saveMark, { testVersion, questionId: questions[index].id, isCorrect })) {
@@ -73,14 +74,13 @@ export function StudyDeck({ questions, initialIndex }) {
     }
   }
 
-  const position = t('civics.card.position', { position: index + 1, total: questions.length });
   const header = (
-    <StackHeader title={t('civics.modes.study')} subtitle={isAtEnd ? undefined : position}>
+    <StackHeader title={t('civics.modes.study')}>
       {canUndo && <UndoMarkButton onPress={undoLastMark} />}
     </StackHeader>
   );
 
-  if (isAtEnd) {
+  if (index >= questions.length) {
     return <DeckEndScreen header={header} />;
   }
   return (
@@ -91,6 +91,9 @@ export function StudyDeck({ questions, initialIndex }) {
       isInitiallyRevealed={wasUndone && index === markedIndex}
       onMark={markAnswer}
     >
+      <Text variant="secondaryStrong" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+        {t('civics.card.position', { position: index + 1, total: questions.length })}
+      </Text>
       <PagingButtons index={index} onChange={setIndex} />
     </QuestionScreen>
   );

@@ -45,3 +45,9 @@ test('a hidden question can be shown', async () => {
 
   expect(screen.getByText(/^No\. \d+/)).toBeOnTheScreen();
 });
+
+test('the question position has no line limit', async () => {
+  await startInterview();
+
+  expect(screen.getByText('Question 1 of up to 20')).not.toHaveProp('numberOfLines');
+});
