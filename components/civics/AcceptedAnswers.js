@@ -42,7 +42,7 @@ export function AcceptedAnswers({ question, speech }) {
   const styles = useStyles();
   const settings = useCivicsSettings();
   const answers = listAcceptedAnswers(question, settings);
-  const hasOptionalWords = question.answers.some((answer) => answer.includes('('));
+  const hasOptionalWords = answers.some((answer) => answer.includes('('));
   const hasTypedAnswer = findTypedAnswer(question, settings) !== undefined;
 
   if (answers.length === 0) {

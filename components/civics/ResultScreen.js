@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useCivicsTest } from '../../hooks/civics/useCivicsTest.js';
+import { usePracticeQuestions } from '../../hooks/civics/usePracticeQuestions.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { findQuestions, listTestQuestions } from '../../lib/civics/questionBanks.js';
 import { formatQuestionIds } from '../../lib/civics/questionIds.js';
@@ -37,16 +37,21 @@ function ResultActions({ missedIds, canPractice }) {
 export function ResultScreen({ header, result }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { testVersion } = useCivicsTest();
+  const practiceQuestions = usePracticeQuestions();
   const missedQuestions = findQuestions(listTestQuestions(result), result.missedIds);
-  // The same ids name other questions in another test version.
-  const canPractice = missedQuestions.length > 0 && result.testVersion === testVersion;
+  // `result` can belong to another test version, 65/20 setting or tier.
+  const isAvailable = (question) => practiceQuestions.includes(question);
   const openQuestion = ({ id }) => router.navigate(`/civics/study/${id}`);
 
   return (
     <ScrollScreen
       header={header}
-      footer={<ResultActions missedIds={result.missedIds} canPractice={canPractice} />}
+      footer={
+        <ResultActions
+          missedIds={result.missedIds}
+          canPractice={missedQuestions.some(isAvailable)}
+        />
+      }
     >
       <ScoreCard result={result} />
       {missedQuestions.length === 0 ? (
@@ -57,7 +62,7 @@ export function ResultScreen({ header, result }) {
             <QuestionSummary
               key={question.id}
               question={question}
-              onPress={canPractice ? () => openQuestion(question) : undefined}
+              onPress={isAvailable(question) ? () => openQuestion(question) : undefined}
             />
           ))}
         </Section>

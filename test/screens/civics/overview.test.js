@@ -4,7 +4,12 @@ import {
   markQuestions,
   pressGuardedButton,
 } from '../../support/civicsActions.js';
-import { buildMemoryState, buildQuizResult, createInstant } from '../../support/civicsRecords.js';
+import {
+  buildCivicsSettings,
+  buildMemoryState,
+  buildQuizResult,
+  createInstant,
+} from '../../support/civicsRecords.js';
 import { buildCase, buildMilestone } from '../../support/records.js';
 import { renderApp } from '../../support/renderApp.js';
 import { pressButton, pressControl, setSwitch } from '../../support/userActions.js';
@@ -143,6 +148,34 @@ test('a missed question of a result opens its card', async () => {
 
   expect(getCurrentQuestionId()).toBe(7);
 });
+
+test('a missed question outside the 65/20 test is not a button', async () => {
+  await openPrep({
+    civicsSettings: [buildCivicsSettings({ isSeniorTest: true })],
+    quizResults: [buildQuizResult({ missedIds: [2, 10] })],
+  });
+
+  await pressButton(/8 of 10/);
+
+  expect(screen.getByText('No. 10')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /No\. 10/ })).toBeNull();
+});
+
+test.each([{ isSeniorTest: true }, { testVersion: '2008' }])(
+  'Practice these is hidden when the settings %j exclude every missed question',
+  async (settings) => {
+    await renderApp({
+      url: '/civics/results/result-1',
+      records: {
+        civicsSettings: [buildCivicsSettings(settings)],
+        quizResults: [buildQuizResult({ missedIds: [10] })],
+      },
+    });
+
+    expect(screen.getByText('No. 10')).toBeOnTheScreen();
+    expect(screen.queryByText('Practice these')).toBeNull();
+  },
+);
 
 test('the free-tier notice opens the Purchase screen', async () => {
   await openPrep();

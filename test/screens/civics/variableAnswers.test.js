@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { pressGuardedButton } from '../../support/civicsActions.js';
+import { buildCivicsSettings } from '../../support/civicsRecords.js';
 import { renderApp } from '../../support/renderApp.js';
 import { enterText, pressButton, pressControl } from '../../support/userActions.js';
 
+const REPRESENTATIVE_QUESTION_ID = 29;
 const PRESIDENT_QUESTION_ID = 38;
 const CAPITAL_QUESTION_ID = 62;
 
@@ -47,4 +49,16 @@ test('a name over the limit shows the limit', async () => {
   await enterText('President', 'x'.repeat(81));
 
   expect(screen.getByText(/limit is 80 characters/)).toBeOnTheScreen();
+});
+
+test('the parentheses in the answer for a territory are explained', async () => {
+  await renderApp({
+    url: `/civics/study/${REPRESENTATIVE_QUESTION_ID}`,
+    records: { civicsSettings: [buildCivicsSettings({ jurisdictionCode: 'GU' })] },
+    isPremium: true,
+  });
+
+  await pressGuardedButton('Show answer');
+
+  expect(screen.getByText(/words in \(parentheses\)/)).toBeOnTheScreen();
 });
