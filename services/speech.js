@@ -23,6 +23,9 @@ export const speech = {
       });
     }),
 
-  /** Stops the current utterance and empties the queue. */
+  /**
+   * Stops the current utterance and empties the queue. Android still speaks an utterance that was
+   * queued while its engine was initializing.
+   */
   stopSpeaking: () => Speech.stop(),
 };

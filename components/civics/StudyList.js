@@ -33,7 +33,7 @@ export function StudyList({ initialCategory }) {
     category: categories.includes(initialCategory) ? initialCategory : null,
   });
   const matches = filterStudyEntries(entries, filters);
-  const deckIds = formatQuestionIds(matches.map(({ question }) => question.id));
+  const questionIdsParameter = formatQuestionIds(matches.map(({ question }) => question.id));
 
   return (
     <ListScreen
@@ -47,7 +47,7 @@ export function StudyList({ initialCategory }) {
           question={question}
           status={getQuestionStatus(memoryState, instant)}
           isFirstInCategory={question.category !== matches[index - 1]?.question.category}
-          deckIds={deckIds}
+          questionIdsParameter={questionIdsParameter}
         />
       )}
       ListHeaderComponent={

@@ -16,8 +16,13 @@ const TONE_BY_STATUS = {
 };
 const ICON_BY_STATUS = { known: 'check', missed: 'x' };
 
-/** Opens `question` in the deck `deckIds`, which is a result of `formatQuestionIds`. */
-export const StudyRow = memo(function StudyRow({ question, status, isFirstInCategory, deckIds }) {
+/** `questionIdsParameter`, a result of `formatQuestionIds`, lists the questions to page through. */
+export const StudyRow = memo(function StudyRow({
+  question,
+  status,
+  isFirstInCategory,
+  questionIdsParameter,
+}) {
   const { t } = useTranslation();
   const router = useRouter();
   return (
@@ -36,7 +41,9 @@ export const StudyRow = memo(function StudyRow({ question, status, isFirstInCate
             text={t(`civics.statuses.${status}`)}
           />
         }
-        onPress={() => router.navigate(`/civics/study/${question.id}?questionIds=${deckIds}`)}
+        onPress={() =>
+          router.navigate(`/civics/study/${question.id}?questionIds=${questionIdsParameter}`)
+        }
       />
     </Column>
   );

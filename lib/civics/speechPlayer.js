@@ -3,7 +3,7 @@ import { UserFacingError } from '../errors/UserFacingError.js';
 
 export const SPEECH_RATES = { normal: 1, slow: 0.7 };
 
-/** Plays one `{ text, rate }` utterance at a time through the `speech` service, which would queue. */
+/** The `speech` service queues utterances. In this player, each `{ text, rate }` replaces the last. */
 export function createSpeechPlayer(speech) {
   const store = createStore(() => null);
 

@@ -1,5 +1,5 @@
-// A speech engine can take the period of an abbreviation for the end of a sentence, and a Roman
-// numeral for a letter.
+// A speech engine can parse the period of an abbreviation as a sentence boundary, and a Roman
+// numeral as a letter.
 const PRONUNCIATIONS = [
   [/\bU\.S\./g, 'U S'],
   [/\bD\.C\./g, 'D C'],
@@ -15,7 +15,7 @@ const PRONUNCIATIONS = [
 /**
  * Converts a question or an answer for a speech engine. Words in parentheses are optional. Leading
  * ones begin the phrase, as in "(Thomas) Jefferson", and are spoken. Later ones often repeat it, as
- * in "six (6)", and are left out.
+ * in "six (6)", and are omitted.
  */
 export function formatSpokenText(text) {
   const phrase = text.replace(/^\(([^)]*)\)/, '$1').replace(/ ?\([^)]*\)/g, '');

@@ -55,7 +55,7 @@ for (const { name, civicsTest, passCount, failCount, maxCount } of [
   { name: '2008', civicsTest: TEST_2008, passCount: 6, failCount: 5, maxCount: 10 },
   { name: '65/20', civicsTest: SENIOR_TEST, passCount: 6, failCount: 5, maxCount: 10 },
 ]) {
-  test(`a ${name} interview draws ${maxCount} different questions`, () => {
+  test(`a ${name} interview samples ${maxCount} different questions`, () => {
     const { questions } = startQuiz({ quizMode: 'interview', civicsTest });
 
     assert.equal(new Set(questions).size, maxCount);

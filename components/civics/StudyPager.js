@@ -16,7 +16,7 @@ import { GuardedButton } from './LargeButton.js';
 import { QuestionScreen } from './QuestionScreen.js';
 import { UndoMarkButton } from './UndoMarkButton.js';
 
-function DeckEndScreen({ header }) {
+function CompletionScreen({ header }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   return (
@@ -54,7 +54,7 @@ function PagingButtons({ index, onChange }) {
 }
 
 /** Pages through `questions` from `initialIndex`. Marking a question is optional. */
-export function StudyDeck({ questions, initialIndex }) {
+export function StudyPager({ questions, initialIndex }) {
   const { t } = useTranslation();
   const { testVersion } = useCivicsTest();
   const { commitMark, undoMark, canUndo, wasUndone } = useUndoableMark();
@@ -81,7 +81,7 @@ export function StudyDeck({ questions, initialIndex }) {
   );
 
   if (index >= questions.length) {
-    return <DeckEndScreen header={header} />;
+    return <CompletionScreen header={header} />;
   }
   return (
     <QuestionScreen
