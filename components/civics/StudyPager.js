@@ -61,19 +61,14 @@ export function StudyPager({ questions, initialIndex }) {
   const [index, setIndex] = useState(initialIndex);
   const [markedIndex, setMarkedIndex] = useState(null);
 
-  async function markAnswer(isCorrect) {
-    if (await commitMark(saveMark, { testVersion, questionId: questions[index].id, isCorrect })) {
+  function markAnswer(isCorrect) {
+    commitMark(saveMark, { testVersion, questionId: questions[index].id, isCorrect }, () => {
       setMarkedIndex(index);
       setIndex(index + 1);
-    }
+    });
   }
 
-  async function undoLastMark() {
-    if (await undoMark()) {
-      setIndex(markedIndex);
-    }
-  }
-
+  const undoLastMark = () => undoMark(() => setIndex(markedIndex));
   const header = (
     <StackHeader title={t('civics.modes.study')}>
       {canUndo && <UndoMarkButton onPress={undoLastMark} />}

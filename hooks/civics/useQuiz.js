@@ -19,18 +19,12 @@ export function useQuiz(quizMode, questionIds) {
     return createQuiz({ quizMode, civicsTest, isPremium, memoryStates, instant, questionIds });
   });
 
-  async function markAnswer(isCorrect) {
+  function markAnswer(isCorrect) {
     const markedQuiz = addMark(quiz, isCorrect);
-    if (await commitMark(saveQuizMark, markedQuiz)) {
-      setQuiz(markedQuiz);
-    }
+    commitMark(saveQuizMark, markedQuiz, () => setQuiz(markedQuiz));
   }
 
-  async function undoLastMark() {
-    if (await undoMark()) {
-      setQuiz(removeLastMark(quiz));
-    }
-  }
+  const undoLastMark = () => undoMark(() => setQuiz(removeLastMark(quiz)));
 
   return { quiz, markAnswer, undoLastMark, canUndo, wasUndone };
 }

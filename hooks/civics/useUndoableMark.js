@@ -1,51 +1,46 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { invertChanges } from '../../lib/civics/markOperations.js';
 import { useServices } from '../../providers/ServicesContext.js';
+import { useAsyncAction } from '../useAsyncAction.js';
 import { useCommit } from '../useCommit.js';
 
 /**
- * Returns `{ commitMark(operation, input), undoMark(), canUndo, wasUndone }`. Both functions resolve
- * to whether the change was stored, and ignore a call made while another is pending.
+ * Returns `{ commitMark(operation, input, onStored), undoMark(onStored), canUndo, wasUndone }`. Both
+ * functions ignore a call made while either is pending.
  */
 export function useUndoableMark() {
   const commit = useCommit();
   const { haptics, logger } = useServices();
-  const isPendingRef = useRef(false);
   const [undoChanges, setUndoChanges] = useState(null);
   const [wasUndone, setWasUndone] = useState(false);
-
-  async function commitUnlessPending(operation) {
-    if (isPendingRef.current) {
-      return false;
+  const [commitUnlessPending] = useAsyncAction(async (operation, onStored) => {
+    if (await commit(operation)) {
+      onStored();
     }
-    isPendingRef.current = true;
-    const isStored = await commit(operation);
-    isPendingRef.current = false;
-    return isStored;
-  }
+  });
 
-  async function commitMark(operation, input) {
+  function commitMark(operation, input, onStored) {
     let inverseChanges;
-    const isStored = await commitUnlessPending((state, _, context) => {
+    const runOperation = (state, _, context) => {
       const changes = operation(state, input, context);
       inverseChanges = invertChanges(state, changes);
       return changes;
-    });
-    if (isStored) {
+    };
+    return commitUnlessPending(runOperation, () => {
       setUndoChanges(inverseChanges);
       setWasUndone(false);
       haptics.playSelectionFeedback().catch(logger.logError);
-    }
-    return isStored;
+      onStored();
+    });
   }
 
-  async function undoMark() {
-    const isStored = await commitUnlessPending(() => undoChanges);
-    if (isStored) {
+  function undoMark(onStored) {
+    const getUndoChanges = () => undoChanges;
+    return commitUnlessPending(getUndoChanges, () => {
       setUndoChanges(null);
       setWasUndone(true);
-    }
-    return isStored;
+      onStored();
+    });
   }
 
   return { commitMark, undoMark, canUndo: undoChanges !== null, wasUndone };
