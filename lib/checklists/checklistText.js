@@ -9,7 +9,7 @@ const LEADING_INVISIBLE_PATTERN = /^[\s\u200B\u200E\u200F\u2060]+/;
 
 const SEPARATOR_LINE_PATTERN = /^[-–—_=*. ]*$/;
 
-const MARKER_PATTERNS = [
+const BULLET_PATTERNS = [
   // Bullets, arrows, shapes and check marks. Word copies its bullets as private-use characters.
   /^[•·‣⁃∙・→⇒■-◿★☆☐-☒⚪⚫✅✓-✘❌❏-❒❖➔-➾⬛⬜⭐\uF000-\uF0FF][\uFE0E\uFE0F]?/,
   /^(?:🔲|🔳|🔘|🔴|🔵|🟢|🔸|🔹|📌|📍|👉(?:🏻|🏼|🏽|🏾|🏿)?|🔟|\d\uFE0F?\u20E3)/,
@@ -20,32 +20,54 @@ const MARKER_PATTERNS = [
   /^\+(?!\d)/,
   // Paired asterisks are emphasis, as in "*Original* passport".
   /^\*(?=\s|[^*]*$)/,
+];
+
+const NUMBERING_PATTERNS = [
   // A digit after the period makes a decimal number, as in "3.5 cm photo".
   /^\d{1,3}\.[-)]?(?!\d)/,
   // Three digits in parentheses are an area code.
   /^(?:\d{1,3}|\(\d{1,2})\)/,
-  // A digit after the dash makes a range, as in "10 - 12 photos".
-  /^\d{1,2}\s?[-–—]\s(?!\d)/,
   // A space must follow, or "(c)(9) category" would lose its name.
   /^\(?(?:[a-z]|[ivx]{2,4})\)(?=\s|$)/i,
-  // A later capital letter is more often an initial, as in "J. Silva".
-  /^(?:[a-zA-H]|[ivx]{2,4})\.(?=\s|$)/,
+  /^[ivx]{1,4}\.(?=\s|$)/,
+];
+
+// Ordinary text can start like these, as in "A. Silva" and "1 - month lease". `markerPattern` applies
+// only when each of `startPatterns`, the first two markers of the sequence, matches a line.
+const AMBIGUOUS_NUMBERINGS = [
+  { markerPattern: /^[a-z]\.(?=\s|$)/i, startPatterns: [/^a\.\s/i, /^b\.\s/i] },
+  {
+    // A digit after the dash makes a range, as in "10 - 12 photos".
+    markerPattern: /^\d{1,2}\s?[-–—]\s(?!\d)/,
+    startPatterns: [/^1\s?[-–—]\s/, /^2\s?[-–—]\s/],
+  },
 ];
 
 // Markers nest, as in "1. - [ ] Passport".
 const MAX_MARKER_COUNT = 3;
 
-function removeMarker(line) {
-  const markerPattern = MARKER_PATTERNS.find((pattern) => pattern.test(line));
-  return markerPattern ? line.replace(markerPattern, '') : line;
+function removeLeadingInvisibles(text) {
+  return text.replace(LEADING_INVISIBLE_PATTERN, '');
 }
 
-function normalizeLine(line) {
-  let text = line.replace(LEADING_INVISIBLE_PATTERN, '');
-  for (let markerCount = 0; markerCount < MAX_MARKER_COUNT; markerCount += 1) {
-    text = removeMarker(text).replace(LEADING_INVISIBLE_PATTERN, '');
+/** A single line is not a list, so it keeps its leading number or letter. */
+function listMarkerPatterns(lines) {
+  if (lines.length === 1) {
+    return BULLET_PATTERNS;
   }
-  return collapseWhitespace(text).trimEnd();
+  const sequencePatterns = AMBIGUOUS_NUMBERINGS.filter(({ startPatterns }) =>
+    startPatterns.every((pattern) => lines.some((line) => pattern.test(line))),
+  ).map(({ markerPattern }) => markerPattern);
+  return [...BULLET_PATTERNS, ...NUMBERING_PATTERNS, ...sequencePatterns];
+}
+
+function removeMarkers(line, markerPatterns) {
+  let text = line;
+  for (let markerCount = 0; markerCount < MAX_MARKER_COUNT; markerCount += 1) {
+    const markerPattern = markerPatterns.find((pattern) => pattern.test(text));
+    text = markerPattern ? removeLeadingInvisibles(text.replace(markerPattern, '')) : text;
+  }
+  return text;
 }
 
 export function countLines(text) {
@@ -57,10 +79,11 @@ export function countLines(text) {
  * lines. `overlongTexts` are the lines above `MAX_LINE_LENGTH`, at their full length.
  */
 export function parseChecklistText(text) {
-  const lines = text
-    .split(LINE_BREAK_PATTERN)
-    .map(normalizeLine)
+  const lines = text.split(LINE_BREAK_PATTERN).map(removeLeadingInvisibles).filter(Boolean);
+  const markerPatterns = listMarkerPatterns(lines);
+  const texts = lines
+    .map((line) => collapseWhitespace(removeMarkers(line, markerPatterns)).trimEnd())
     .filter((line) => !SEPARATOR_LINE_PATTERN.test(line));
-  const [itemTexts, overlongTexts] = partition(lines, (line) => line.length <= MAX_LINE_LENGTH);
+  const [itemTexts, overlongTexts] = partition(texts, ({ length }) => length <= MAX_LINE_LENGTH);
   return { itemTexts, overlongTexts };
 }
