@@ -9,6 +9,7 @@ import { PERSONAL_NUMBER_RULES } from './personalNumberRules.js';
 import { RECEIPT_NUMBER_RULES } from './receiptNumberRules.js';
 import { listStoredNumberRules } from './storedNumberRules.js';
 
+// Callers import every mask from this module. Defining these here would make the rules import it.
 export {
   maskANumber,
   maskBirthDate,

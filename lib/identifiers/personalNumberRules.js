@@ -7,14 +7,17 @@ const MASKED_SSN = '***-**-****';
 
 const GAP = String.raw`[\s._-]*`;
 const LABEL_GAP = String.raw`[\s._#:=/-]*`;
+const LABEL_END = `${LABEL_GAP}(?:is ${LABEL_GAP})?`;
 const SHORT_GAP = String.raw`[ \t._-]{1,3}`;
 
 const A_NUMBER_NAME = '(?<![a-z])(?:a|uscisa?|alien|registration)';
-const A_NUMBER_LABEL = `${A_NUMBER_NAME}${GAP}(?:#|number|num|no)${LABEL_GAP}(?:is ${LABEL_GAP})?`;
+const A_NUMBER_LABEL = `${A_NUMBER_NAME}${GAP}(?:#|number|num|no)${LABEL_END}`;
 // The usual groups come first, so that the match in "A12345678 2 copies" ends before the "2".
 const A_NUMBER_DIGITS = String.raw`(?:\d{2,3}${GAP}\d{3}${GAP}\d{3}|\d(?:${GAP}\d){7,8})(?!\d)`;
 const OLD_A_NUMBER_DIGITS = String.raw`\d{7}(?!\d)`;
-const SSN_LABEL = `(?<![a-z])(?:ssn|itin|social security(?: number)?)${LABEL_GAP}`;
+const PUNCTUATED_A_NUMBER_DIGITS = String.raw`\d{2,3}(?:[/,]\d{3}){2}(?!\d)`;
+const SSN_NAME = '(?<![a-z])(?:ssn?|itin|social(?: security)?)';
+const SSN_LABEL = `${SSN_NAME}(?: (?:number|no))?${LABEL_END}`;
 
 // Values that can follow the word "a" or "USCIS" and have as many digits as an A-number.
 const YEAR = String.raw`(?:19|20)\d\d`;
@@ -33,13 +36,13 @@ const NUMBER_START = String.raw`(?=\d)(?<![\d$€£¥]|\B\+|\B\+\d{1,3}[ .-])`;
 const FIRST_GROUP = String.raw`${NUMBER_START}(?<!(?:^|[^a-z])[gin]-)\d{3}`;
 
 const SSN_PATTERNS = [
-  String.raw`(${SSN_LABEL})\d(?:${GAP}\d){8}(?!\d)`,
+  String.raw`(${SSN_LABEL})(?:\d(?:${GAP}\d){8}|\d{3}/\d{2}/\d{4})(?!\d)`,
   String.raw`${FIRST_GROUP}${SHORT_GAP}\d{2}${SHORT_GAP}\d{4}(?!\d)`,
 ];
 
 const A_NUMBER_PATTERNS = [
-  // "A12345678", "A# 123 456 789", "USCIS No. 123.456.789"
-  `(${A_NUMBER_LABEL}a?|(?<![a-z])a)(?:${A_NUMBER_DIGITS}|${OLD_A_NUMBER_DIGITS})`,
+  // "A12345678", "A# 123 456 789", "USCIS No. 123.456.789", "A123,456,789"
+  `(${A_NUMBER_LABEL}a?|(?<![a-z])a)(?:${A_NUMBER_DIGITS}|${OLD_A_NUMBER_DIGITS}|${PUNCTUATED_A_NUMBER_DIGITS})`,
   // "a 12-345-678", but not "a 2025-2026 lease" or "I-864A 1040 1099"
   String.raw`(${A_NUMBER_NAME}(?<!\da)${LABEL_GAP})(?!${OTHER_VALUE})${A_NUMBER_DIGITS}`,
   // "123456789", but not the postal tracking number "EJ123456789US"

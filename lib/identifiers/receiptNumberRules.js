@@ -15,6 +15,8 @@ const END_OF_HOUR = String.raw`(?<=\s\d\d?)(?::\d\d| ?[ap]m\b)`;
 const TEN_DIGITS = String.raw`\d(?:${GAP}\d){9}(?!\d|${END_OF_HOUR})`;
 // Ungrouped, or in groups of 3-3-4 or 2-3-5.
 const USUAL_DIGIT_GROUPS = String.raw`(?:\d{3}${GAP}\d{3}${GAP}\d{4}|\d{2}${GAP}\d{3}${GAP}\d{5})(?!\d)`;
+// Slashes and commas count only in these groups, since dates have them: "NBC 03/04/2027, 12 pages".
+const PUNCTUATED_DIGIT_GROUPS = String.raw`(?:\d{10}|\d{3}[/,]\d{3}[/,]\d{4}|\d{2}[/,]\d{3}[/,]\d{5})(?!\d)`;
 
 // Three-letter words that precede phone numbers.
 const PHONE_LABEL = '(?:tel|tlf|fax|cel|mob|mom|dad|try|irs|ssa|ice|cbp|dmv)';
@@ -30,6 +32,8 @@ const UPPER_CASE_PREFIX = `(?<![A-Z])(?!${PHONE_LABEL.toUpperCase()})[A-Z]{3}`;
 const PATTERNS = [
   // "eac 123-456-7890"
   new RegExp(String.raw`${WORD_START}${SPACED_KNOWN_PREFIX}[\s._#:-]*${TEN_DIGITS}`, 'gi'),
+  // "EAC/123/456/7890", "EAC, 1234567890"
+  new RegExp(String.raw`${WORD_START}${KNOWN_PREFIX}[\s/,-]*${PUNCTUATED_DIGIT_GROUPS}`, 'gi'),
   // "abc12345 67890", "noticeeac1234567890"
   new RegExp(`(?:${WORD_START}[a-z]{3}|${KNOWN_PREFIX})${TEN_DIGITS}`, 'gi'),
   // "abc 123-456-7890", but not "Ana 202-555-0123"

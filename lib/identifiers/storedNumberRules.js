@@ -28,7 +28,7 @@ export function listStoredNumbers(cases, profiles) {
 }
 
 const createNumberPattern = memoize((value) => {
-  const spacedValue = [...value].join(String.raw`[\s._:/#-]*`);
+  const spacedValue = [...value].join(String.raw`[\s.,_:/#-]*`);
   return new RegExp(String.raw`(?<!\d)0{0,2}${spacedValue}(?!\d)`, 'gi');
 });
 

@@ -29,6 +29,12 @@ test('a stored eight-digit A-number is masked without a label', async () => {
   assert.equal(await maskWithRecords('Card 1234 5678', { profiles }), 'Card *****678');
 });
 
+test('a stored A-number is masked when it is written like an amount', async () => {
+  const profiles = [buildProfile({ aNumber: '123456789' })];
+
+  assert.equal(await maskWithRecords('Card 123,456,789', { profiles }), 'Card ******789');
+});
+
 test('a stored receipt number is masked when it resembles a phone number', async () => {
   const cases = [buildCase({ receiptNumber: 'XYZ2025550123' })];
 
