@@ -31,8 +31,10 @@ export function normalizeSearchText(text) {
   return collapseWhitespace(foldCharacters(text)).replace(/ (?=\d)/g, '');
 }
 
+/** A hyphen or comma before a word ends a term, so that "Garcia-Lopez" matches "Garcia Lopez". */
 export function parseSearchTerms(query) {
-  return uniq(foldCharacters(query).split(/\s+/).filter(Boolean));
+  const spacedQuery = query.replace(/[,-](?!\d)/g, ' ');
+  return uniq(foldCharacters(spacedQuery).split(/\s+/).filter(Boolean));
 }
 
 /** `normalizedText` is a result of `normalizeSearchText`. */

@@ -13,6 +13,8 @@ function matchesQuery(text, query) {
 const MATCHING_TEXT_BY_QUERY = {
   'jose nguyen': 'Nguyễn, José',
   'NGUYỄN, JOSE\u0301': 'Jose Nguyen',
+  'nguyen,jose': 'Nguyễn, José',
+  'garcia-lopez': 'García López',
   dang: 'Đặng',
   i485: 'I-485',
   'I\u2013485': 'Form i 485',
