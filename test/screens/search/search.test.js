@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import times from 'lodash/times.js';
+import { buildSearchIndex } from '../../../lib/search/searchIndex.js';
 import {
   buildCase,
   buildChecklistItem,
@@ -10,7 +11,12 @@ import {
   buildReminder,
 } from '../../support/records.js';
 import { renderApp } from '../../support/renderApp.js';
-import { enterText, pressButton } from '../../support/userActions.js';
+import { enterText, pressButton, pressControl } from '../../support/userActions.js';
+
+jest.mock('../../../lib/search/searchIndex.js', () => {
+  const actualModule = jest.requireActual('../../../lib/search/searchIndex.js');
+  return { ...actualModule, buildSearchIndex: jest.fn(actualModule.buildSearchIndex) };
+});
 
 async function searchRecords(query, records) {
   await renderApp({ url: '/search', records: { cases: [buildCase()], ...records } });
@@ -84,6 +90,16 @@ test('the results show an edit made to an opened record', async () => {
   await pressButton('Save');
 
   expect(screen.getByText('New contact at the office')).toBeOnTheScreen();
+});
+
+test('a commit in an opened record does not rebuild the index', async () => {
+  await searchRecords('green', { checklistItems: [buildChecklistItem()] });
+  await pressButton(/Green card/);
+  buildSearchIndex.mockClear();
+
+  await pressControl('checkbox', 'Birth certificate');
+
+  expect(buildSearchIndex).not.toHaveBeenCalled();
 });
 
 test('a query without results says so', async () => {
