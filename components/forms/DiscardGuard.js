@@ -3,11 +3,21 @@ import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { DiscardDialog } from './DiscardDialog.js';
 
-/** While `isActive`, leaving the screen asks whether to discard the typed text. */
-export function DiscardGuard({ isActive }) {
+/**
+ * While `isActive`, leaving the screen asks whether to discard the edits, unless the optional
+ * `canLeave()` returns true at that moment.
+ */
+export function DiscardGuard({ isActive, canLeave }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+
+  usePreventRemove(isActive, ({ data }) => {
+    if (canLeave?.()) {
+      navigation.dispatch(data.action);
+    } else {
+      setBlockedAction(data.action);
+    }
+  });
 
   if (blockedAction === null) {
     return null;

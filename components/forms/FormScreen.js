@@ -1,11 +1,9 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useNavigation } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';
 import { StackHeader } from '../ui/StackHeader.js';
-import { DiscardDialog } from './DiscardDialog.js';
+import { DiscardGuard } from './DiscardGuard.js';
 import { SubmitButton } from './SubmitButton.js';
 
 /**
@@ -13,19 +11,9 @@ import { SubmitButton } from './SubmitButton.js';
  * screen then calls `onSaved`, which defaults to going back. Leaving with unsaved edits asks first.
  */
 export function FormScreen({ form, title, subtitle, submitTitle, onSave, onSaved, children }) {
-  const navigation = useNavigation();
   const goBack = useGoBack();
   const { isDirty } = useFormState({ control: form.control });
   const isSavedRef = useRef(false);
-  const [blockedAction, setBlockedAction] = useState(null);
-
-  usePreventRemove(isDirty, ({ data }) => {
-    if (isSavedRef.current) {
-      navigation.dispatch(data.action);
-    } else {
-      setBlockedAction(data.action);
-    }
-  });
 
   async function saveAndLeave(values) {
     if (!isSavedRef.current && (await onSave(values))) {
@@ -41,12 +29,7 @@ export function FormScreen({ form, title, subtitle, submitTitle, onSave, onSaved
       footer={<SubmitButton form={form} title={submitTitle} onSubmit={saveAndLeave} />}
     >
       {children}
-      {blockedAction && (
-        <DiscardDialog
-          onDiscard={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <DiscardGuard isActive={isDirty} canLeave={() => isSavedRef.current} />
     </ScrollScreen>
   );
 }
