@@ -24,12 +24,14 @@ export const DraggableItemCard = memo(function DraggableItemCard({
   const { t } = useTranslation();
   const startDrag = useReorderableDrag();
   const playSelectionFeedback = useSelectionFeedback();
-  const actionByName = useChecklistItemActions(item, { previousId, nextId });
+  const actions = useChecklistItemActions(item, { previousId, nextId });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const accessibilityActions = Object.entries(actionByName).map(([name, { title }]) => ({
-    name,
-    label: title,
-  }));
+  // iOS ignores `label` and speaks `name`, so both are the title.
+  const accessibilityActions = actions.map(({ title }) => ({ name: title, label: title }));
+
+  function runAccessibilityAction({ nativeEvent }) {
+    actions.find(({ title }) => title === nativeEvent.actionName)?.onPress();
+  }
 
   function startDragWithFeedback() {
     playSelectionFeedback();
@@ -44,9 +46,7 @@ export const DraggableItemCard = memo(function DraggableItemCard({
           text={item.text}
           accessibilityActions={accessibilityActions}
           delayLongPress={DRAG_DELAY_MS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            actionByName[nativeEvent.actionName].onPress()
-          }
+          onAccessibilityAction={runAccessibilityAction}
           onLongPress={startDragWithFeedback}
           onToggle={onToggle}
         />
@@ -60,7 +60,7 @@ export const DraggableItemCard = memo(function DraggableItemCard({
       {isMenuOpen && (
         <ActionSheet
           title={t('checklists.options')}
-          actions={Object.values(actionByName).map((action) => ({ ...action, trailingIcon: null }))}
+          actions={actions.map((action) => ({ ...action, trailingIcon: null }))}
           onClose={() => setIsMenuOpen(false)}
         >
           <Text tone="muted">{item.text}</Text>

@@ -8,7 +8,7 @@ export function FilterChips({ label, options, value, onChange }) {
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label={label}
+      accessibilityLabel={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}

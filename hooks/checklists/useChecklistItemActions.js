@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import compact from 'lodash/compact.js';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { moveChecklistItem } from '../../lib/checklists/checklistOperations.js';
@@ -7,7 +8,7 @@ import { useCommit } from '../useCommit.js';
 import { useDeleteChecklistItem } from './useDeleteChecklistItem.js';
 
 /**
- * Returns the `{ icon, title, onPress }` actions of a row by name. `previousId` and `nextId` name
+ * Returns the `{ icon, title, onPress }` actions of a row. `previousId` and `nextId` name
  * the visible neighbors of `item`, and are undefined at the ends of the list.
  */
 export function useChecklistItemActions(item, { previousId, nextId }) {
@@ -22,30 +23,27 @@ export function useChecklistItemActions(item, { previousId, nextId }) {
     }
   }
 
-  const moveUp = {
+  const editAction = {
+    icon: 'edit-2',
+    title: t('checklists.edit'),
+    subtitle: t('checklists.editHint'),
+    onPress: () => router.navigate(getRecordRoute('checklistItems', item)),
+  };
+  const moveUpAction = {
     icon: 'arrow-up',
     title: t('checklists.move.up'),
     onPress: () => moveItem(previousId, t('checklists.move.movedUp')),
   };
-  const moveDown = {
+  const moveDownAction = {
     icon: 'arrow-down',
     title: t('checklists.move.down'),
     onPress: () => moveItem(nextId, t('checklists.move.movedDown')),
   };
-  return {
-    edit: {
-      icon: 'edit-2',
-      title: t('checklists.edit'),
-      subtitle: t('checklists.editHint'),
-      onPress: () => router.navigate(getRecordRoute('checklistItems', item)),
-    },
-    ...(previousId && { moveUp }),
-    ...(nextId && { moveDown }),
-    delete: {
-      icon: 'trash-2',
-      tone: 'danger',
-      title: t('checklists.delete'),
-      onPress: () => deleteItem(item),
-    },
+  const deleteAction = {
+    icon: 'trash-2',
+    tone: 'danger',
+    title: t('checklists.delete'),
+    onPress: () => deleteItem(item),
   };
+  return compact([editAction, previousId && moveUpAction, nextId && moveDownAction, deleteAction]);
 }

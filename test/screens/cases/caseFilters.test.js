@@ -37,3 +37,12 @@ test('filters that together match no case can be cleared', async () => {
 
   expect(listShownTitles()).toHaveLength(3);
 });
+
+test('the filter row has an accessibilityLabel, since a ScrollView ignores aria-label', async () => {
+  await renderApp({ url: '/cases', records });
+
+  expect(screen.getByLabelText('Filter by status')).toHaveProp(
+    'accessibilityLabel',
+    'Filter by status',
+  );
+});

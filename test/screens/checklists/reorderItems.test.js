@@ -50,9 +50,22 @@ test('a dropped row returns to its index when the write fails', async () => {
 test('a screen reader can move an item up', async () => {
   await renderChecklist(TEXTS);
 
-  await performAccessibilityAction('Lease', 'moveUp');
+  await performAccessibilityAction('Lease', 'Move up');
 
   expect(listVisibleTexts()).toEqual(['Lease', 'Passport', 'Photos']);
+});
+
+test('each accessibility action is named by its title, which iOS speaks', async () => {
+  await renderChecklist(TEXTS);
+
+  const { accessibilityActions } = screen.getByRole('button', { name: 'Edit Lease' }).props;
+
+  expect(accessibilityActions.map(({ name }) => name)).toEqual([
+    'Edit item',
+    'Move up',
+    'Move down',
+    'Delete item',
+  ]);
 });
 
 test('the menu moves an item down', async () => {
@@ -76,7 +89,7 @@ test('a move passes over hidden items', async () => {
   await renderChecklist(['Passport', { text: 'Lease', done: true }, 'Photos']);
   await pressControl('checkbox', 'Hide done');
 
-  await performAccessibilityAction('Passport', 'moveDown');
+  await performAccessibilityAction('Passport', 'Move down');
 
   expect(listVisibleTexts()).toEqual(['Photos', 'Passport']);
 });
