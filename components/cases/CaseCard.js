@@ -33,7 +33,7 @@ export const CaseCard = memo(function CaseCard({ caseRecord }) {
   return (
     <SwipeableCard
       deleteLabel={t('common.deleteNamed', { name: title })}
-      onPress={() => router.push(getRecordRoute('cases', caseRecord))}
+      onPress={() => router.navigate(getRecordRoute('cases', caseRecord))}
       onDelete={() => setIsConfirmingDelete(true)}
     >
       <Row>

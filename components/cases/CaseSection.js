@@ -26,7 +26,7 @@ export function CaseSection({
           variant="link"
           title={t('common.seeAll')}
           label={t('common.seeAllNamed', { name: title })}
-          onPress={() => router.push(listRoute)}
+          onPress={() => router.navigate(listRoute)}
         />
       )}
       {addButton}
