@@ -43,6 +43,10 @@ test('without a form, the first group holds the three general templates', () => 
   assert.deepEqual(ids, ['biometrics', 'interview', 'moving']);
 });
 
+test('the I-90 template says that a 2-year card uses another form', () => {
+  assert.match(findFormTemplate('I-90').description, /2-year card.*I-751/);
+});
+
 test('every template links to the USCIS site', () => {
   const origins = new Set(templates.map(({ url }) => new URL(url).origin));
 
