@@ -31,9 +31,9 @@ function compareByDueDate(left, right) {
 }
 
 /**
- * Returns the first of `items`: those with a due date, the soonest at the top, then the rest in
- * checklist order. Done items do not count toward `maxOpenCount`. It runs on the items of every case
- * after each toggle, so it selects in one pass instead of sorting them all.
+ * Returns the first of `items`, a result of `listOpenItems`: by due date, then in checklist order.
+ * Each retained done item adds a row, so that the next open item appears below it. One pass replaces
+ * a full sort, because Home calls this on the items of every case after each toggle.
  */
 export function listPreviewItems(items, maxOpenCount) {
   const maxCount = maxOpenCount + countDoneItems(items);
