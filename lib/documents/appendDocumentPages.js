@@ -18,26 +18,15 @@ async function appendJpegPage(pdf, bytes, marginPoints) {
   });
 }
 
-/** Returns null if the PDF in `bytes` needs a password. */
-async function copyPdfPages(pdf, bytes) {
-  const sourcePdf = await loadPdf(bytes);
-  return sourcePdf === null ? null : pdf.copyPages(sourcePdf, sourcePdf.getPageIndices());
-}
-
 async function appendPdfPages(pdf, bytes, { id, name }) {
-  const pages = await copyPdfPages(pdf, bytes).catch((cause) => {
-    throw new UserFacingError(`Failed to parse the PDF of the document with id=${id}`, {
-      messageKey: 'documents.errors.unreadablePdf',
-      messageValues: { name },
-      cause,
-    });
-  });
-  if (pages === null) {
+  const sourcePdf = await loadPdf(bytes);
+  if (sourcePdf === null) {
     throw new UserFacingError(`Document with id=${id} requires a password`, {
       messageKey: 'documents.errors.lockedPdf',
       messageValues: { name },
     });
   }
+  const pages = await pdf.copyPages(sourcePdf, sourcePdf.getPageIndices());
   pages.forEach((page) => pdf.addPage(page));
 }
 

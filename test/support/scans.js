@@ -6,9 +6,6 @@ import { createJpegBytes } from './fileContents.js';
 import { buildCase, buildDocument } from './records.js';
 import { seedRepository } from './repository.js';
 
-/** A complete file that pdf-lib cannot parse, because its header has no minor version. */
-export const UNPARSABLE_PDF_BYTES = new Uint8Array(Buffer.from('%PDF-1\n%%EOF\n'));
-
 export function buildScan(pageCount) {
   const pagePaths = times(pageCount, (index) => `documents/page-${index}.jpg`);
   return buildDocument({

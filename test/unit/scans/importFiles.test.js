@@ -10,9 +10,11 @@ import {
   padBytes,
   WORD_FILE_BYTES,
 } from '../../support/fileContents.js';
-import { createPhotos, createScanFixture, UNPARSABLE_PDF_BYTES } from '../../support/scans.js';
+import { createPhotos, createScanFixture } from '../../support/scans.js';
 
 const PDF_BYTES = await createPdfBytes({ pageCount: 3 });
+// pdf-lib rejects a header without a minor version.
+const UNPARSABLE_PDF_BYTES = Buffer.from('%PDF-1\n%%EOF\n');
 
 const INVALID_FILES = [
   {
