@@ -2,41 +2,41 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useToast } from '../../hooks/useToast.js';
-import { splitIntoGroups } from '../../lib/backup/recoveryCode.js';
+import { splitIntoLines } from '../../lib/backup/recoveryCode.js';
 import { useServices } from '../../providers/ServicesContext.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
-import { layoutStyles, Row } from '../ui/Layout.js';
+import { Column, layoutStyles } from '../ui/Layout.js';
 import { Text } from '../ui/Text.js';
 
 export function RecoveryCodeCard({ recoveryCode }) {
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const showToast = useToast();
-  const groups = splitIntoGroups(recoveryCode);
+  const lines = splitIntoLines(recoveryCode);
 
   const [copyCode] = useAsyncAction(async () => {
-    await clipboard.copyText(groups.join('-'));
+    await clipboard.copyText(lines.join('-'));
     showToast({ message: t('backup.code.copied') });
   });
 
   return (
     <Card>
-      <Row wraps>
-        {groups.map((group, index) => (
+      <Column>
+        {lines.map((line, index) => (
           <Text
             key={index}
             variant="section"
-            aria-label={t('backup.code.group', {
+            aria-label={t('backup.code.line', {
               number: index + 1,
-              characters: [...group].join(', '),
+              characters: [...line.replace('-', '')].join(', '),
             })}
-            style={styles.group}
+            style={styles.line}
           >
-            {group}
+            {line}
           </Text>
         ))}
-      </Row>
+      </Column>
       <Text variant="secondary" tone="muted" style={layoutStyles.centeredText}>
         {t('backup.code.readingHint')}
       </Text>
@@ -46,11 +46,9 @@ export function RecoveryCodeCard({ recoveryCode }) {
 }
 
 const styles = StyleSheet.create({
-  group: {
-    flexGrow: 1,
-    minWidth: '40%',
+  line: {
     textAlign: 'center',
-    letterSpacing: 4,
+    letterSpacing: 3,
     fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
   },
 });

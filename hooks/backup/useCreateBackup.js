@@ -18,7 +18,9 @@ export function useCreateBackup(recoveryCode) {
   const [backup, setBackup] = useState(null);
 
   function handleShareFailure(error) {
-    setBackup(null);
+    if (error.messageKey === 'backup.errors.expired') {
+      setBackup(null);
+    }
     reportError(error);
   }
 

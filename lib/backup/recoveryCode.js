@@ -1,5 +1,5 @@
-// A recovery code is 144 random bits and a 16-bit checksum in Crockford's Base32, which has no
-// I, L, O or U. The checksum tells a mistyped code from the code of another backup.
+// A recovery code is a random secret and its checksum in Crockford's Base32. The checksum tells a
+// mistyped code from the code of another backup.
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { base32crockford } from '@scure/base';
@@ -10,6 +10,25 @@ const SECRET_BYTES = 18;
 const CHECKSUM_BYTES = 2;
 const CODE_LENGTH = 32;
 
+// In handwriting, each key resembles its value. No code contains a key.
+const CHARACTER_BY_HOMOGLYPH = {
+  O: '0',
+  D: '0',
+  I: '1',
+  L: '1',
+  Z: '2',
+  S: '5',
+  G: '6',
+  B: '8',
+  U: 'V',
+};
+
+function normalizeCode(text) {
+  return [...normalizeIdentifier(text)]
+    .map((character) => CHARACTER_BY_HOMOGLYPH[character] ?? character)
+    .join('');
+}
+
 function encodeSecret(secret) {
   return base32crockford.encode(concatBytes(secret, sha256(secret).slice(0, CHECKSUM_BYTES)));
 }
@@ -18,23 +37,25 @@ export function decodeSecret(recoveryCode) {
   return base32crockford.decode(recoveryCode).slice(0, SECRET_BYTES);
 }
 
+/** Rejecting the codes with a homoglyph leaves 136 of the secret's 144 bits of entropy. */
 export function generateRecoveryCode(crypto) {
-  return encodeSecret(crypto.createRandomBytes(SECRET_BYTES));
+  let code;
+  do {
+    code = encodeSecret(crypto.createRandomBytes(SECRET_BYTES));
+  } while (normalizeCode(code) !== code);
+  return code;
 }
 
-export function splitIntoGroups(recoveryCode) {
-  return recoveryCode.match(/.{4}/g);
-}
-
-function normalizeTypedCode(text) {
-  return normalizeIdentifier(text).replace(/O/g, '0').replace(/[IL]/g, '1').replace(/U/g, 'V');
+/** Returns the four lines of `recoveryCode`, each like "7FCQ-1KHA". */
+export function splitIntoLines(recoveryCode) {
+  return recoveryCode.match(/.{8}/g).map((line) => `${line.slice(0, 4)}-${line.slice(4)}`);
 }
 
 /** Outputs the code as `generateRecoveryCode` returned it. */
 export const recoveryCodeSchema = v.config(
   v.pipe(
     v.string(),
-    v.transform(normalizeTypedCode),
+    v.transform(normalizeCode),
     v.regex(/^[0-9A-Z]*$/, 'backup.code.invalidCharacter'),
     v.length(CODE_LENGTH, `backup.code.invalidLength:${CODE_LENGTH}`),
     v.check((code) => encodeSecret(decodeSecret(code)) === code, 'backup.code.mistyped'),

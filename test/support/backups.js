@@ -5,7 +5,7 @@ import { buildDocument } from './records.js';
 import { seedRepository } from './repository.js';
 
 export const RECOVERY_CODE = '7FCQ1KHA9K01JVRT919MFJVW9VXKWQT3';
-export const OTHER_RECOVERY_CODE = 'VY5W4YG60QVSBQ81ZFV79R6VZK2013F9';
+export const OTHER_RECOVERY_CODE = '5612NPT5WYFR1PPF82JHPEVT2R02CR69';
 
 /** Returns the bytes of a backup of `device`, which is a result of `seedRepository`. */
 export async function backUpDevice({ services, repository }) {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { verifyBackup } from '../../../lib/backup/openBackup.js';
-import { splitIntoGroups } from '../../../lib/backup/recoveryCode.js';
+import { splitIntoLines } from '../../../lib/backup/recoveryCode.js';
 import { storeConfirmedCode } from '../../../lib/backup/storedRecoveryCode.js';
 import { RECOVERY_CODE } from '../../support/backups.js';
 import { buildCase, buildDocument } from '../../support/records.js';
@@ -10,7 +10,7 @@ import { pressButton, pressControl } from '../../support/userActions.js';
 
 const DOCUMENT = buildDocument();
 const RECORDS = { cases: [buildCase()], documents: [DOCUMENT] };
-const [FIRST_GROUP] = splitIntoGroups(RECOVERY_CODE);
+const [FIRST_LINE] = splitIntoLines(RECOVERY_CODE);
 
 async function renderWithConfirmedCode() {
   const services = await renderApp({ url: '/settings', records: RECORDS });
@@ -112,7 +112,7 @@ test('the code is shown after device authentication', async () => {
   await pressButton(/Show recovery code/);
 
   expect(services.deviceAuthentication.promptMessages).toHaveLength(1);
-  expect(screen.getByText(FIRST_GROUP)).toBeOnTheScreen();
+  expect(screen.getByText(FIRST_LINE)).toBeOnTheScreen();
 });
 
 test('the code stays hidden when device authentication fails', async () => {
@@ -122,7 +122,7 @@ test('the code stays hidden when device authentication fails', async () => {
   await pressButton(/Show recovery code/);
 
   expect(screen.getByText(/the code stays hidden/)).toBeOnTheScreen();
-  expect(screen.queryByText(FIRST_GROUP)).toBeNull();
+  expect(screen.queryByText(FIRST_LINE)).toBeNull();
 });
 
 test('a device without a screen lock shows the code', async () => {
@@ -131,5 +131,5 @@ test('a device without a screen lock shows the code', async () => {
 
   await pressButton(/Show recovery code/);
 
-  expect(screen.getByText(FIRST_GROUP)).toBeOnTheScreen();
+  expect(screen.getByText(FIRST_LINE)).toBeOnTheScreen();
 });
