@@ -1,3 +1,5 @@
+import { removeSample } from '../sample/removeSample.js';
+import { applyChanges } from '../storage/changeSet.js';
 import { COLLECTION_NAMES } from '../storage/collections.js';
 import { listRecords } from '../storage/selectors.js';
 
@@ -10,10 +12,8 @@ export const BACKUP_COLLECTIONS = COLLECTION_NAMES.filter(
 
 /** Returns an array of records for each of `BACKUP_COLLECTIONS`, without the sample. */
 export function collectBackupRecords(state) {
+  const realState = applyChanges(state, removeSample(state));
   return Object.fromEntries(
-    BACKUP_COLLECTIONS.map((collection) => [
-      collection,
-      listRecords(state[collection]).filter((record) => !record.isSample),
-    ]),
+    BACKUP_COLLECTIONS.map((collection) => [collection, listRecords(realState[collection])]),
   );
 }

@@ -11,13 +11,14 @@ import { openBackup } from './openBackup.js';
 import { createPathRenamer, renameRecordPaths } from './recordPaths.js';
 import { storeConfirmedCode } from './storedRecoveryCode.js';
 
+// The disclaimer was accepted on the device that made the backup.
 function mergeSettings(state, { records, createdAt }) {
   const currentSettings = selectSettings(state);
   const [backupSettings] = records.settings;
   return {
     ...currentSettings,
     ...backupSettings,
-    sampleLoaded: false,
+    disclaimerAccepted: true,
     lastBackupAt: max([currentSettings.lastBackupAt, createdAt]),
   };
 }

@@ -40,3 +40,9 @@ export async function seedLargeDocument(bytes) {
   await device.services.files.writeFile(documentRecord.filePath, bytes);
   return device;
 }
+
+export async function restoreOnNewDevice(bytes, existingRecords) {
+  const device = await seedRepository(existingRecords);
+  await restoreBytes(device, bytes);
+  return device;
+}

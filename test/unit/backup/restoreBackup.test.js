@@ -13,6 +13,7 @@ import {
   OTHER_RECOVERY_CODE,
   RECOVERY_CODE,
   restoreBytes,
+  restoreOnNewDevice,
   seedLargeDocument,
 } from '../../support/backups.js';
 import { listScheduledTimes } from '../../support/notifications.js';
@@ -22,12 +23,6 @@ import { openRepository, seedRepository } from '../../support/repository.js';
 
 const DOCUMENT = buildDocument();
 const RECORDS = { cases: [buildCase()], documents: [DOCUMENT] };
-
-async function restoreOnNewDevice(bytes, existingRecords) {
-  const device = await seedRepository(existingRecords);
-  await restoreBytes(device, bytes);
-  return device;
-}
 
 for (const sizeBytes of [0, 1, CHUNK_BYTES, 2 * CHUNK_BYTES + 1]) {
   test(`a file of ${sizeBytes} bytes is restored unchanged`, async () => {
