@@ -40,6 +40,7 @@ export default function HomeRoute() {
     >
       <NotificationBanner />
       <UnfinishedScanBanner />
+      <BackupNotice />
       {hasCases || hasOtherRecords ? (
         <HomeContent hasCases={hasCases} />
       ) : (
@@ -56,7 +57,6 @@ export default function HomeRoute() {
           <ExploreSampleButton />
         </EmptyView>
       )}
-      <BackupNotice />
     </ScrollScreen>
   );
 }

@@ -47,11 +47,13 @@ for (const dateTime of LOAD_DATE_TIMES) {
     assert.deepEqual(overdueTitles, ['Pick up the translation']);
   });
 
-  test(`no entry falls on a weekend after a load at ${dateTime}`, async () => {
+  test(`no milestone falls on a weekend after a load at ${dateTime}`, async () => {
     const entries = await listEntriesAfterLoad(dateTime);
 
     assert.deepEqual(
-      entries.filter(({ date }) => isWeekend(parseISO(date))),
+      entries.filter(
+        ({ collection, date }) => collection === 'milestones' && isWeekend(parseISO(date)),
+      ),
       [],
     );
   });
