@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useShareExport } from '../../hooks/export/useShareExport.js';
 import { canExportPdf } from '../../lib/premium/tierLimits.js';
 import { usePremium } from '../../providers/PremiumProvider.js';
+import { ProgressDialog } from '../documents/ProgressDialog.js';
 import { Button } from '../ui/Button.js';
 
 /** `model` is undefined until a subject is chosen. The free tier opens the Purchase screen. */
@@ -10,7 +11,7 @@ export function ShareExportButton({ model }) {
   const { t } = useTranslation();
   const router = useRouter();
   const { isPremium } = usePremium();
-  const [shareExport, isSharing] = useShareExport();
+  const { isSharing, progress, shareExport } = useShareExport(model);
 
   if (!canExportPdf(isPremium)) {
     return (
@@ -23,12 +24,15 @@ export function ShareExportButton({ model }) {
     );
   }
   return (
-    <Button
-      icon="share"
-      title={t('export.share')}
-      isDisabled={!model}
-      isBusy={isSharing}
-      onPress={() => shareExport(model)}
-    />
+    <>
+      <Button
+        icon="share"
+        title={t('export.share')}
+        isDisabled={!model}
+        isBusy={isSharing}
+        onPress={shareExport}
+      />
+      {progress && <ProgressDialog {...progress} />}
+    </>
   );
 }

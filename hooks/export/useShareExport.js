@@ -3,21 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { PDF_MIME_TYPE } from '../../lib/documents/documentSchema.js';
 import { writeExportPdf } from '../../lib/export/exportPdf.js';
 import { useServices } from '../../providers/ServicesContext.js';
-import { useAsyncAction } from '../useAsyncAction.js';
+import { useExclusiveTask } from '../documents/useExclusiveTask.js';
 import { useErrorReporter } from '../useErrorReporter.js';
 
 // Long enough for the share sheet to cover the button. On iOS its promise may never settle.
 const SHEET_OPENING_TIMEOUT = { milliseconds: 1500, message: false };
 
-/** Returns `[shareExport, isSharing]`. `shareExport(model)` opens the share sheet with its PDF. */
-export function useShareExport() {
+/** `shareExport()` opens the share sheet with the PDF of `model`. `progress` is set until then. */
+export function useShareExport(model) {
   const { t } = useTranslation();
   const services = useServices();
   const reportError = useErrorReporter();
+  const { isRunning, progress, runTask } = useExclusiveTask();
 
-  return useAsyncAction(async (model) => {
+  async function openShareSheet(setProgress) {
+    // Printing reports no progress of its own.
+    setProgress({ pageNumber: 1, pageCount: 1 });
     const uri = await writeExportPdf(services, model, t);
+    setProgress(null);
     const sheetResult = services.sharing.shareFile(uri, PDF_MIME_TYPE).catch(reportError);
     await pTimeout(sheetResult, SHEET_OPENING_TIMEOUT);
-  });
+  }
+
+  return { isSharing: isRunning, progress, shareExport: () => runTask(openShareSheet) };
 }

@@ -83,6 +83,16 @@ test('Share PDF sends a named PDF to the share sheet', async () => {
   });
 });
 
+test('a dialog covers the options while the PDF is printed', async () => {
+  const { printing } = await renderExport();
+  printing.printHtml = () => new Promise(() => undefined);
+
+  await pressButton('Share PDF');
+
+  expect(screen.getByText('Preparing the document')).toBeOnTheScreen();
+  expect(screen.queryByRole('switch', { name: 'Mask private details' })).toBeNull();
+});
+
 test('a failure to print is shown', async () => {
   const { printing } = await renderExport();
   printing.printHtml = () => Promise.reject(new Error('The web view failed'));
