@@ -25,7 +25,7 @@ export function PrepCaseList() {
         <CasePrepCardsLink
           caseId={item.id}
           title={maskText(item.title)}
-          accessory={<SampleBadge record={item} />}
+          badge={<SampleBadge record={item} />}
         />
       )}
       ListEmptyComponent={

@@ -12,7 +12,7 @@ import { RuleNoticeCard } from './RuleNoticeCard.js';
 
 const ICON_BY_STATUS = { loading: 'download-cloud', updated: 'inbox', unavailable: 'wifi-off' };
 
-function FeedIntroduction({ status }) {
+function FeedIntroduction({ fetchedAt, status }) {
   const { t } = useTranslation();
   return (
     <Column gap="md">
@@ -24,9 +24,12 @@ function FeedIntroduction({ status }) {
           message={t('rulesFeed.cached')}
         />
       )}
-      <Text variant="secondary" tone="muted">
-        {t('rulesFeed.source')}
-      </Text>
+      <Column gap="xs">
+        <Text variant="strong">{t('rulesFeed.asOf', { date: formatCalendarDate(fetchedAt) })}</Text>
+        <Text variant="secondary" tone="muted">
+          {t('rulesFeed.source')}
+        </Text>
+      </Column>
     </Column>
   );
 }
@@ -34,11 +37,10 @@ function FeedIntroduction({ status }) {
 export function RulesFeedScreen() {
   const { t } = useTranslation();
   const { cache, status, refreshFeed } = useRulesFeed();
-  const subtitle = cache && t('rulesFeed.asOf', { date: formatCalendarDate(cache.fetchedAt) });
 
   return (
     <ListScreen
-      header={<StackHeader title={t('rulesFeed.title')} subtitle={subtitle} />}
+      header={<StackHeader title={t('rulesFeed.title')} />}
       footer={
         <Button
           variant="secondary"
@@ -51,7 +53,9 @@ export function RulesFeedScreen() {
       data={cache?.notices}
       keyExtractor={(notice) => notice.documentNumber}
       renderItem={({ item }) => <RuleNoticeCard notice={item} />}
-      ListHeaderComponent={cache && <FeedIntroduction status={status} />}
+      ListHeaderComponent={
+        cache && <FeedIntroduction fetchedAt={cache.fetchedAt} status={status} />
+      }
       ListEmptyComponent={
         <EmptyView
           icon={ICON_BY_STATUS[status]}
