@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { RecoveryScreen } from '../recovery/RecoveryScreen.js';
 import { EmptyView } from '../ui/EmptyView.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';
 
 export function LoadFailureScreen({ loadStatus }) {
   const { t } = useTranslation();
+  if (loadStatus === 'damaged') {
+    return <RecoveryScreen />;
+  }
   return (
     <ScrollScreen>
       <EmptyView

@@ -21,12 +21,22 @@ export function replaceRecord(collection, previousRecord, record) {
   return [...removals, putRecord(collection, record)];
 }
 
+/** Returns whether `changes` both removes and puts one record, as a restore does. */
+function hasReinsertion(changes) {
+  const removedIds = new Set(changes.filter(({ record }) => record === null).map(({ id }) => id));
+  return changes.some(({ id, record }) => record !== null && removedIds.has(id));
+}
+
 function applyToPartition(records, changes) {
   const recordsById = new Map(records.map((record) => [record.id, record]));
+  // A reinserted record moves to the end. Unless the other changed records move with it, a replay
+  // would order them differently.
+  const shouldAppendAll = hasReinsertion(changes);
   for (const { id, record } of changes) {
-    if (record === null) {
+    if (record === null || shouldAppendAll) {
       recordsById.delete(id);
-    } else {
+    }
+    if (record !== null) {
       recordsById.set(id, record);
     }
   }

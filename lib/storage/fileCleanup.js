@@ -12,7 +12,7 @@ function listRecordPaths(collection, record) {
   return record ? PATH_LISTER_BY_COLLECTION[collection](record) : [];
 }
 
-function listReferencedPaths(state) {
+export function listReferencedPaths(state) {
   return Object.entries(PATH_LISTER_BY_COLLECTION).flatMap(([collection, listPaths]) =>
     listRecords(state[collection]).flatMap(listPaths),
   );

@@ -7,20 +7,25 @@ import { startSnapshots } from './snapshots.js';
 // An app that receives a shared file can read it long after the share sheet has closed.
 const SHARED_COPY_LIFETIME_MS = millisecondsInHour;
 
-/** Loads the records and keeps the stored files in step with them for the life of the process. */
+/**
+ * Loads the records and, if that succeeds, keeps the stored files in step with them for the life of
+ * the process. Only a completed recovery may call it a second time.
+ */
 export async function launchRepository(repository, services) {
   const { appState, files, logger } = services;
   const deleteExpiredCopies = () =>
     files.deleteTemporaryFilesOlderThan(SHARED_COPY_LIFETIME_MS).catch(logger.logError);
 
-  repository.subscribeToCommits((commit) => deleteReleasedFiles(files, commit));
   await repository.loadRecords();
   if (repository.statusStore.getState() !== 'ready') {
     return;
   }
+  repository.subscribeToCommits((commit) => deleteReleasedFiles(files, commit));
   startSnapshots(repository, services);
   await resumeDeletion(repository, services).catch(logger.logError);
-  await deleteOrphanedFiles(files, repository).catch(logger.logError);
+  await repository
+    .runExclusiveTask(() => deleteOrphanedFiles(files, repository))
+    .catch(logger.logError);
   // The photo of an interrupted capture is in a library's cache, so recovery comes first.
   await recoverInterruptedCapture(services, repository).catch(logger.logError);
   await files.deleteLibraryCaches().catch(logger.logError);

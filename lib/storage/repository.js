@@ -6,7 +6,8 @@ import { applyChanges } from './changeSet.js';
 import { createEmptyState } from './collections.js';
 import { applyJournal, writeJournal } from './journal.js';
 import { prepareChanges } from './prepareChanges.js';
-import { getLoadFailureStatus, readStoredState } from './readStoredState.js';
+import { getLoadFailureStatus, resolveStoredState } from './resolveStoredState.js';
+import { readStoredContents } from './storedContents.js';
 import { planCommit } from './writePlan.js';
 
 function createOperationContext({ clock, crypto }) {
@@ -26,6 +27,7 @@ export function createRepository(services) {
   const enqueueTask = pLimit(1);
   let keyCount = 0;
   let pendingPlan = null;
+  let unresolvedContents = null;
 
   async function applyPendingPlan() {
     if (pendingPlan !== null) {
@@ -40,9 +42,12 @@ export function createRepository(services) {
   }
 
   async function loadRecords() {
+    // This writes to the disk, and the records must open on a full one.
+    await services.files.prepareStorage().catch(services.logger.logError);
     try {
-      await services.files.prepareStorage();
-      const stored = await readStoredState(services);
+      unresolvedContents = await readStoredContents(services);
+      const stored = await resolveStoredState(unresolvedContents, services.files);
+      unresolvedContents = null;
       ({ keyCount, pendingPlan } = stored);
       store.setState(stored.state, true);
     } catch (error) {
@@ -68,14 +73,12 @@ export function createRepository(services) {
     }
   }
 
-  // The change is stored by now, so a listener's failure must not reject the commit.
-  async function notifyCommitListeners(commit) {
-    for (const listener of commitListeners) {
-      try {
-        await listener(commit);
-      } catch (error) {
-        services.logger.logError(error);
-      }
+  // A caller deletes its new files when a commit rejects, so nothing may throw once it is stored.
+  async function runAfterCommitPoint(step) {
+    try {
+      await step();
+    } catch (error) {
+      services.logger.logError(error);
     }
   }
 
@@ -94,9 +97,11 @@ export function createRepository(services) {
     const plan = planCommit({ previousState, previousKeyCount: keyCount, state, changes });
 
     await writeCommitPoint(changes, plan);
-    store.setState(state, true);
+    await runAfterCommitPoint(() => store.setState(state, true));
     await applyPendingPlanOrDefer();
-    await notifyCommitListeners({ previousState, state, changes });
+    for (const listener of commitListeners) {
+      await runAfterCommitPoint(() => listener({ previousState, state, changes }));
+    }
   }
 
   return {
@@ -106,7 +111,7 @@ export function createRepository(services) {
     /** A zustand store of `loading`, `ready`, `readFailed`, `newerFormat` or `damaged`. */
     statusStore,
 
-    /** Call it once per process: after a failed read, a second read can make iOS drop the key. */
+    /** Never call it after `readFailed`: iOS has by then dropped the key from its manifest. */
     loadRecords: () => enqueueTask(loadRecords),
 
     /**
@@ -127,6 +132,14 @@ export function createRepository(services) {
     subscribeToCommits(listener) {
       commitListeners.add(listener);
       return () => commitListeners.delete(listener);
+    },
+
+    /** Returns what the load read. iOS would not list a key without a file a second time. */
+    requireDamagedContents() {
+      if (statusStore.getState() !== 'damaged') {
+        throw new Error(`Cannot recover while status=${statusStore.getState()}`);
+      }
+      return unresolvedContents;
     },
 
     getPendingJournalPath: () => pendingPlan?.journalPath ?? null,

@@ -44,6 +44,13 @@ export function getNextOrder(records) {
   return records.reduce((nextOrder, record) => Math.max(nextOrder, record.order + 1), 0);
 }
 
+/** Returns `{ collection, partitionId }` for each partition of `state`. */
+export function listPartitions(state) {
+  return Object.entries(state).flatMap(([collection, partitions]) =>
+    Object.keys(partitions).map((partitionId) => ({ collection, partitionId })),
+  );
+}
+
 export function isStateEmpty(state) {
   return Object.values(state).every((partitions) => Object.keys(partitions).length === 0);
 }

@@ -30,7 +30,9 @@ async function listSnapshotPaths(files) {
 /** Returns the newest usable snapshot as `{ createdAt, state }`, or null. */
 export async function readLatestSnapshot({ files, logger }) {
   for (const path of await listSnapshotPaths(files)) {
-    const snapshot = await readJsonFile(files, path, snapshotSchema).catch(logger.logError);
+    const readSnapshot = () => readJsonFile(files, path, snapshotSchema);
+    // Skipping a snapshot loses records, so a file counts as unreadable only after two failures.
+    const snapshot = await readSnapshot().catch(readSnapshot).catch(logger.logError);
     if (snapshot) {
       return snapshot;
     }

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 export const FORMAT_VERSION = 1;
 export const METADATA_KEY = 'metadata';
 export const JOURNAL_KEY = 'journal';
+export const RECOVERY_RESULT_PATH = 'recovery/result.json';
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 // Android accepts a larger value but cannot read one of about 2 MB back.
@@ -13,7 +14,10 @@ const MIN_VALUE_LENGTH = 1025;
 
 // Loading checks only this shape. The schema of each record runs when it is written.
 export const partitionSchema = v.custom(
-  (value) => Array.isArray(value) && value.every((record) => typeof record?.id === 'string'),
+  (value) =>
+    Array.isArray(value) &&
+    value.length > 0 &&
+    value.every((record) => typeof record?.id === 'string'),
 );
 export const stateSchema = v.record(v.string(), v.record(v.string(), partitionSchema));
 

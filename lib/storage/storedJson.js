@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 
+const jsonTextSchema = v.pipe(v.string(), v.parseJson());
+
 /** Returns undefined unless `text` is JSON that matches `schema`. The value is not transformed. */
 export function parseStoredJson(schema, text) {
-  const result = v.safeParse(v.pipe(v.string(), v.parseJson()), text);
+  const result = v.safeParse(jsonTextSchema, text);
   return result.success && v.is(schema, result.output) ? result.output : undefined;
 }
 

@@ -17,7 +17,7 @@ function hasRecords(state, { collection, partitionId }) {
   return selectRecords(state, collection, partitionId).length > 0;
 }
 
-function serializePartition(state, partition) {
+export function serializePartition(state, partition) {
   const key = formatPartitionKey(partition);
   const value = serializeValue(selectRecords(state, partition.collection, partition.partitionId));
   if (exceedsValueLimit(value)) {
@@ -67,7 +67,7 @@ export function planReplay(state, { changes, keyCount, journalPath }) {
 }
 
 /** Plans the creation of the journal key, so that a later journal write replaces only one file. */
-export function planInitialization(keyCount) {
+export function planInitialization() {
   const entries = [[JOURNAL_KEY, serializeValue(null)]];
-  return appendMetadata({ removedKeys: [], entries, keyCount, journalPath: null });
+  return appendMetadata({ removedKeys: [], entries, keyCount: 0, journalPath: null });
 }

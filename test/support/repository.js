@@ -1,3 +1,4 @@
+import once from 'lodash/once.js';
 import { createFakeServices } from '../../dev/fakes/createFakeServices.js';
 import { listDocumentPaths } from '../../lib/documents/documentPaths.js';
 import { putRecord } from '../../lib/storage/changeSet.js';
@@ -5,6 +6,9 @@ import { launchRepository } from '../../lib/storage/launchRepository.js';
 import { createRepository } from '../../lib/storage/repository.js';
 import { listRecords } from '../../lib/storage/selectors.js';
 import { createJpegBytes, createPdfBytes } from './fileContents.js';
+
+const getPdfBytes = once(createPdfBytes);
+const getJpegBytes = once(createJpegBytes);
 
 function insertRecords(state, recordsByCollection) {
   return Object.entries(recordsByCollection).flatMap(([collection, records]) =>
@@ -28,7 +32,7 @@ export async function seedRepository(recordsByCollection = {}, services = create
   for (const path of (recordsByCollection.documents ?? []).flatMap(listDocumentPaths)) {
     await services.files.writeFile(
       path,
-      path.endsWith('.pdf') ? await createPdfBytes() : createJpegBytes(),
+      path.endsWith('.pdf') ? await getPdfBytes() : getJpegBytes(),
     );
   }
   await repository.commit(insertRecords, recordsByCollection);

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../ui/ListGroup.js';
+import { ListRow } from '../ui/ListRow.js';
+import { Section } from '../ui/Section.js';
+import { Text } from '../ui/Text.js';
+
+const ICON_BY_COLLECTION = {
+  cases: 'folder',
+  profiles: 'users',
+  milestones: 'calendar',
+  checklistItems: 'check-square',
+  documents: 'file-text',
+  reminders: 'bell',
+  notes: 'edit-3',
+  prepCards: 'message-circle',
+  quizResults: 'award',
+};
+
+export function RecoveredCounts({ countsByCollection }) {
+  const { t } = useTranslation();
+  const rows = Object.entries(ICON_BY_COLLECTION)
+    .map(([collection, icon]) => ({ collection, icon, ...countsByCollection[collection] }))
+    .filter(({ recordCount }) => recordCount > 0);
+
+  return (
+    <Section title={t('storage.report.countsTitle')}>
+      {rows.length === 0 ? (
+        <Text tone="muted">{t('storage.report.noRecords')}</Text>
+      ) : (
+        <ListGroup>
+          {rows.map(({ collection, icon, recordCount, snapshotRecordCount }) => (
+            <ListRow
+              key={collection}
+              accessible
+              icon={icon}
+              title={t(`storage.report.counts.${collection}`, { count: recordCount })}
+              subtitle={
+                snapshotRecordCount > 0 &&
+                t('storage.report.snapshotCount', { number: snapshotRecordCount })
+              }
+            />
+          ))}
+        </ListGroup>
+      )}
+    </Section>
+  );
+}
