@@ -1,6 +1,7 @@
 import { createStore, del, entries, set } from 'idb-keyval';
 
 const FREE_BYTES = 8 * 1024 ** 3;
+const MIME_TYPE_BY_EXTENSION = { jpg: 'image/jpeg', pdf: 'application/pdf' };
 
 /** Stores files in IndexedDB and names them with blob URLs. `?disk=full` leaves no free space. */
 export function createBrowserFiles(query) {
@@ -21,10 +22,12 @@ export function createBrowserFiles(query) {
     temporaryFileByUri.delete(uri);
   }
 
-  async function storeBlob(path, blob) {
+  async function storeBlob(path, parts) {
     if (isDiskFull || uriByPath.has(path)) {
       throw new Error(`Cannot create path=${path}: isDiskFull=${isDiskFull}`);
     }
+    // Without a type, the browser shows a PDF as text.
+    const blob = new Blob(parts, { type: MIME_TYPE_BY_EXTENSION[path.split('.').at(-1)] });
     await set(path, blob, blobStore);
     uriByPath.set(path, URL.createObjectURL(blob));
   }
@@ -35,7 +38,7 @@ export function createBrowserFiles(query) {
     getTemporaryFileName: (uri) => temporaryFileByUri.get(uri).fileName,
     listPaths: async () => [...uriByPath.keys()],
     readText: async (path) => (await fetchBlob(getUri(path))).text(),
-    writeFile: (path, content) => storeBlob(path, new Blob([content])),
+    writeFile: (path, content) => storeBlob(path, [content]),
     getSize: async (uri) => (uri.startsWith('blob:') ? (await fetchBlob(uri)).size : null),
     readBytes: async (uri) => new Uint8Array(await (await fetchBlob(uri)).arrayBuffer()),
     resolvePickedUri: async (uri) => uri,
@@ -52,16 +55,16 @@ export function createBrowserFiles(query) {
     },
 
     async appendToFile(path, bytes) {
-      const blob = new Blob([await fetchBlob(getUri(path)), bytes]);
+      const blob = await fetchBlob(getUri(path));
       URL.revokeObjectURL(getUri(path));
       uriByPath.delete(path);
-      await storeBlob(path, blob);
+      await storeBlob(path, [blob, bytes]);
     },
 
     async moveToStorage(uri, path) {
       const source = await fetchBlob(uri);
       // A picked file is only a handle to the original, so its bytes are copied.
-      await storeBlob(path, new Blob([await source.arrayBuffer()], { type: source.type }));
+      await storeBlob(path, [await source.arrayBuffer()]);
       URL.revokeObjectURL(uri);
     },
 
