@@ -1,0 +1,93 @@
+import { randomBytes } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { PDFDocument } from '@cantoo/pdf-lib';
+import { expect } from '@playwright/test';
+import {
+  acceptDisclaimer,
+  test as baseTest,
+  chooseFiles,
+  clickButton,
+  fillTextField,
+  getVisibleText,
+} from '../support/browser.js';
+
+/** `newDevicePage` is in a second browser context, which shares no storage with `page`. */
+const test = baseTest.extend({
+  async newDevicePage({ browser, baseURL }, runTest) {
+    const page = await browser.newPage();
+    const violations = [];
+    page.on('pageerror', (error) => violations.push(error.message));
+    await page.route(
+      (url) => url.protocol.startsWith('http') && url.origin !== baseURL,
+      (route) => {
+        violations.push(route.request().url());
+        return route.abort();
+      },
+    );
+    await runTest(page);
+    await page.close();
+    expect(violations).toEqual([]);
+  },
+});
+
+async function createMultiChunkPdf() {
+  const pdf = await PDFDocument.create();
+  pdf.addPage();
+  await pdf.attach(randomBytes(2_500_000), 'attachment.bin');
+  return pdf.save();
+}
+
+async function downloadFile(page, buttonName) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    clickButton(page, buttonName),
+  ]);
+  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}
+
+async function createCaseWithDocument(page, bytes) {
+  await acceptDisclaimer(page);
+  await clickButton(page, 'Add case');
+  await fillTextField(page, 'Title', 'Green card');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Add document');
+  await chooseFiles(page, 'File', [{ name: 'Tax return.pdf', mimeType: 'application/pdf', bytes }]);
+  await page.getByRole('radio', { name: 'Other', exact: true }).click();
+  await clickButton(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Add document' })).toBeVisible();
+}
+
+async function createBackup(page) {
+  await page.goto('/');
+  await clickButton(page, 'Create a backup file');
+  await page.getByRole('checkbox', { name: /I saved this code/ }).click();
+  const codeLines = await page.getByLabel(/^Line \d/).allTextContents();
+  await clickButton(page, 'Continue');
+  return { codeLines, file: await downloadFile(page, 'Create backup file') };
+}
+
+async function restoreOnFirstLaunch(page, { codeLines, file }) {
+  await page.goto('/');
+  await clickButton(page, 'Restore a backup');
+  await chooseFiles(page, 'Choose backup file', [
+    { ...file, mimeType: 'application/octet-stream' },
+  ]);
+  await fillTextField(page, 'Recovery code', codeLines.join(' ').toLowerCase());
+  await clickButton(page, 'Check backup');
+  await expect(getVisibleText(page, '1 case, 1 document')).toBeVisible();
+  await clickButton(page, 'Restore');
+  await expect(getVisibleText(page, 'Your backup is restored.')).toBeVisible();
+}
+
+test('a backup moves a case and its document to a new device', async ({ page, newDevicePage }) => {
+  const pdfBytes = await createMultiChunkPdf();
+  await createCaseWithDocument(page, pdfBytes);
+
+  await restoreOnFirstLaunch(newDevicePage, await createBackup(page));
+
+  await newDevicePage.goto('/cases');
+  await getVisibleText(newDevicePage, 'Green card').click();
+  await getVisibleText(newDevicePage, 'Tax return').click();
+  const sharedFile = await downloadFile(newDevicePage, 'Share');
+  expect(sharedFile.bytes.equals(pdfBytes)).toBe(true);
+});
