@@ -1,7 +1,6 @@
 // From newest to oldest, the sources of a record are the journal, its partition and the snapshot.
 import difference from 'lodash/difference.js';
 import partition from 'lodash/partition.js';
-import union from 'lodash/union.js';
 import uniqBy from 'lodash/uniqBy.js';
 import * as v from 'valibot';
 import { applyChanges, putRecord } from '../storage/changeSet.js';
@@ -29,6 +28,13 @@ function validateRecords(state) {
   return { changes, invalidKeys };
 }
 
+/** A key without a value is not damaged if the journal was removing it. */
+function listLostValueKeys(valuelessKeys, journalChanges) {
+  const [puts, removals] = partition(journalChanges, 'record');
+  const removedKeys = difference(removals.map(formatPartitionKey), puts.map(formatPartitionKey));
+  return difference(valuelessKeys, removedKeys);
+}
+
 /**
  * Returns the records that can be trusted as two change sets: `storedChanges`, which are current, and
  * `snapshotChanges`, which fill the damaged partitions. `hasLostRecords` is false only if every
@@ -40,37 +46,29 @@ export function mergeSources(contents, snapshot) {
   const storedState = applyChanges(contents.state, journalChanges);
   const stored = validateRecords(storedState);
 
-  // A key without a value is not damaged if the journal was removing it.
-  const [journalPuts, journalRemovals] = partition(journalChanges, 'record');
-  const removedKeys = difference(
-    journalRemovals.map(formatPartitionKey),
-    journalPuts.map(formatPartitionKey),
-  );
-  const damagedKeys = union(
-    contents.invalidKeys,
-    stored.invalidKeys,
-    difference(contents.valuelessKeys, removedKeys),
-  );
-  const knownKeys = union(listPartitions(storedState).map(formatPartitionKey), damagedKeys);
+  const damagedKeys = new Set([
+    ...contents.invalidKeys,
+    ...stored.invalidKeys,
+    ...listLostValueKeys(contents.valuelessKeys, journalChanges),
+  ]);
+  const knownKeys = new Set([
+    ...listPartitions(storedState).map(formatPartitionKey),
+    ...damagedKeys,
+  ]);
   // While every key is accounted for, a partition that only the snapshot has was deleted by the user.
-  const hasUnknownKeys = knownKeys.length !== (journal ?? metadata)?.keyCount;
-  const isKeyLost = (key) =>
-    damagedKeys.includes(key) || (hasUnknownKeys && !knownKeys.includes(key));
-  const lostKeys = new Set(
-    listPartitions(snapshot?.state ?? {})
-      .map(formatPartitionKey)
-      .filter(isKeyLost),
-  );
+  const hasUnknownKeys = knownKeys.size !== (journal ?? metadata)?.keyCount;
+  const isKeyLost = (key) => damagedKeys.has(key) || (hasUnknownKeys && !knownKeys.has(key));
 
   const supersededRecordKeys = new Set([...stored.changes, ...journalChanges].map(getRecordKey));
-  const snapshotChanges = validateRecords(snapshot?.state ?? {})
-    .changes.filter((change) => lostKeys.has(formatPartitionKey(change)))
-    .filter((change) => !supersededRecordKeys.has(getRecordKey(change)));
+  const snapshotChanges = validateRecords(snapshot?.state ?? {}).changes.filter(
+    (change) =>
+      isKeyLost(formatPartitionKey(change)) && !supersededRecordKeys.has(getRecordKey(change)),
+  );
 
   return {
     // Without its journal, a partly applied move leaves one record in two partitions.
     storedChanges: uniqBy(stored.changes, getRecordKey),
     snapshotChanges,
-    hasLostRecords: hasUnknownKeys || damagedKeys.length > 0,
+    hasLostRecords: hasUnknownKeys || damagedKeys.size > 0,
   };
 }
