@@ -5,10 +5,16 @@ import { test } from 'node:test';
 const DIRECTORY = 'test/e2e';
 
 for (const fileName of readdirSync(DIRECTORY).filter((name) => name.endsWith('.test.js'))) {
-  test(`${fileName} runs under the guard against network requests`, () => {
-    const source = readFileSync(`${DIRECTORY}/${fileName}`, 'utf8');
+  const source = readFileSync(`${DIRECTORY}/${fileName}`, 'utf8');
 
+  test(`${fileName} runs under the guard against network requests`, () => {
     assert.match(source, /import \{[^}]*\btest\b[^}]*\} from '\.\.\/support\/browser\.js'/);
-    assert.doesNotMatch(source, /browser\.new(Context|Page)\(/);
   });
+
+  // The shared guard covers only the browser context of the `page` fixture.
+  if (/browser\.new(Context|Page)\(/.test(source)) {
+    test(`${fileName} also guards the browser context that it creates`, () => {
+      assert.match(source, /route\.abort\(\)[^]*expect\(violations\)\.toEqual\(\[\]\)/);
+    });
+  }
 }
