@@ -16,7 +16,6 @@ import { Card } from '../ui/Card.js';
 import { DeleteButton } from '../ui/DeleteButton.js';
 import { NotificationBanner } from './NotificationBanner.js';
 import { ReminderStatusCard } from './ReminderStatusCard.js';
-import { SampleCaseBanner } from './SampleCaseBanner.js';
 
 /** Edits the standalone `reminder`, or creates one for the optional `caseId` and `date`. */
 export function ReminderForm({ reminder, caseId = null, date = null }) {
@@ -27,7 +26,7 @@ export function ReminderForm({ reminder, caseId = null, date = null }) {
   const reference = { id: useRecordId(reminder), caseId: reminder ? reminder.caseId : caseId };
   const form = useReminderForm({ reminder, caseId, date });
   const { control } = form;
-  const [repeat, selectedCaseId] = useWatch({ control, name: ['repeat', 'caseId'] });
+  const repeat = useWatch({ control, name: 'repeat' });
   const repeatOptions = REPEAT_INTERVALS.map((value) => ({
     value,
     label: t(`reminders.repeats.${value}`),
@@ -68,7 +67,6 @@ export function ReminderForm({ reminder, caseId = null, date = null }) {
           options={repeatOptions}
         />
         <CaseField control={control} isOptional />
-        <SampleCaseBanner caseId={selectedCaseId} />
       </Card>
       {reminder && (
         <DeleteButton

@@ -1,17 +1,9 @@
 import { putDatedRecord, removeDatedRecord } from '../reminders/linkedReminders.js';
+import { remainsSample } from '../sample/remainsSample.js';
 import { removeRecord, replaceRecord } from '../storage/changeSet.js';
-import { requireRecord, selectRecord } from '../storage/selectors.js';
+import { selectRecord } from '../storage/selectors.js';
 import { unlinkDocuments } from './documentLinks.js';
 import { UNKNOWN_PAGE_COUNT } from './pageCount.js';
-
-/** A document takes `isSample` from its case whenever it gets a new owner. */
-function resolveIsSample(state, previousRecord, { caseId, profileId }) {
-  const hasSameOwner = previousRecord?.caseId === caseId && previousRecord?.profileId === profileId;
-  if (previousRecord && hasSameOwner) {
-    return previousRecord.isSample;
-  }
-  return Boolean(caseId) && requireRecord(state, 'cases', { id: caseId }).isSample;
-}
 
 /** Keeps unsaved page edits in the case of their document, so that they are deleted with it. */
 function moveEditDraft(state, previousRecord, { caseId }) {
@@ -25,7 +17,7 @@ export function saveDocument(state, { id, caseId, values }, context) {
   const { notificationOffsetDays, ...fields } = values;
   const previousRecord = selectRecord(state, 'documents', { id, caseId });
   const record = { id, caseId, createdAt: context.timestamp, ...previousRecord, ...fields };
-  record.isSample = fields.isSample ?? resolveIsSample(state, previousRecord, record);
+  record.isSample = fields.isSample ?? remainsSample(state, previousRecord, record);
   const datedRecord = { type: 'document', previousRecord, record, notificationOffsetDays };
   return [
     ...putDatedRecord(state, datedRecord, context),

@@ -1,11 +1,8 @@
+import { remainsSample } from '../sample/remainsSample.js';
 import { putRecord, removeRecord, replaceRecord } from '../storage/changeSet.js';
 import { requireRecord, selectRecord } from '../storage/selectors.js';
 
 const OPEN_FIELDS = { done: false, completedThrough: null, snoozedUntil: null };
-
-function isSampleCase(state, caseId) {
-  return Boolean(caseId) && requireRecord(state, 'cases', { id: caseId }).isSample;
-}
 
 /**
  * Creates or updates a standalone reminder. `values.caseId` moves it from the case `caseId`, and a
@@ -15,14 +12,13 @@ export function saveReminder(state, { id, caseId, values }) {
   const previousRecord = selectRecord(state, 'reminders', { id, caseId });
   const record = { id, caseId, ...previousRecord, ...values };
   const isNew = previousRecord === undefined;
-  const hasNewCase = isNew || record.caseId !== previousRecord.caseId;
   const hasNewSchedule =
     isNew || record.fireAt !== previousRecord.fireAt || record.repeat !== previousRecord.repeat;
 
   return replaceRecord('reminders', previousRecord, {
     ...record,
     ...(hasNewSchedule && OPEN_FIELDS),
-    isSample: hasNewCase ? isSampleCase(state, record.caseId) : record.isSample,
+    isSample: remainsSample(state, previousRecord, record),
   });
 }
 

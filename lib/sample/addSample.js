@@ -11,14 +11,14 @@ import { getDefaultOffsetDays } from '../milestones/milestoneDefaults.js';
 import { putDatedRecord } from '../reminders/linkedReminders.js';
 import { updateSettings } from '../settings/settings.js';
 import { putRecord } from '../storage/changeSet.js';
-import { formatSampleId } from './sampleIds.js';
 
 export const SAMPLE_FILE_NAMES = family.documents.flatMap((entry) => entry.fileNames);
 
 /** Returns the functions that turn keys and offsets into the values of one load. */
 function createResolver({ createId, currentDateTime }) {
+  // Keeps the ids apart from those of records that the user kept from an earlier load.
   const loadId = createId();
-  const getId = (key) => (key === undefined ? null : formatSampleId(loadId, key));
+  const getId = (key) => (key === undefined ? null : `${key}-${loadId}`);
   const getInstant = (offset) => addBusinessDays(parseISO(currentDateTime), offset);
 
   return {

@@ -38,7 +38,7 @@ test('no record or file of the sample is backed up', async () => {
 });
 
 test('a document that the user added to a sample case is backed up without a case', async () => {
-  const documents = [buildDocument({ caseId: SAMPLE_CASE.id, isSample: true })];
+  const documents = [buildDocument({ caseId: SAMPLE_CASE.id })];
 
   const { services, listCollection } = await restoreRecords({ cases: [SAMPLE_CASE], documents });
 

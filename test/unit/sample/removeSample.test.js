@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import pick from 'lodash/pick.js';
 import { saveDocument } from '../../../lib/documents/documentOperations.js';
+import { saveNote } from '../../../lib/notes/noteOperations.js';
 import { saveReminder } from '../../../lib/reminders/reminderOperations.js';
 import { removeSample } from '../../../lib/sample/removeSample.js';
 import { createDraft } from '../../../lib/scans/scanDrafts.js';
@@ -150,7 +151,8 @@ test('an unfinished scan for a sample checklist item becomes unassigned', async 
 
 test('a note added to a sample case is deleted with it', async () => {
   const { repository, listCollection, getSampleId } = await seedSample();
-  await insertRecord(repository, 'notes', buildNote({ caseId: getSampleId('cases') }));
+  const values = { date: '2027-01-07', type: 'general', text: 'Trying the notes' };
+  await repository.commit(saveNote, { id: 'note-1', caseId: getSampleId('cases'), values });
 
   await repository.commit(removeSample);
 
