@@ -6,9 +6,9 @@ export function saveProfile(state, { id, values }) {
   return [putRecord('profiles', { ...selectRecord(state, 'profiles', { id }), ...values, id })];
 }
 
-/** Deletes the profile `id`. Its cases and documents remain, without a profile. */
+/** Deletes the profile `id`. Its cases, documents and drafts remain, without a profile. */
 export function deleteProfile(state, { id }) {
-  const linkChanges = ['cases', 'documents'].flatMap((collection) =>
+  const linkChanges = ['cases', 'documents', 'drafts'].flatMap((collection) =>
     listRecords(state[collection])
       .filter((record) => record.profileId === id)
       .map((record) => putRecord(collection, { ...record, profileId: null })),

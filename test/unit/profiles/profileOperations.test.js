@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { deleteProfile } from '../../../lib/profiles/profileOperations.js';
+import { createDraft } from '../../../lib/scans/scanDrafts.js';
 import { buildCase, buildDocument, buildProfile } from '../../support/records.js';
 import { seedRepository } from '../../support/repository.js';
 
@@ -24,4 +25,15 @@ test('deleting a profile leaves its documents unassigned', async () => {
   await repository.commit(deleteProfile, { id: 'profile-1' });
 
   assert.deepEqual(listCollection('documents'), [buildDocument({ caseId: null, profileId: null })]);
+});
+
+test('deleting a profile leaves its unfinished scan unassigned', async () => {
+  const { repository, listCollection } = await seedRepository({
+    profiles: [buildProfile()],
+    drafts: [createDraft({ id: 'draft-1', profileId: 'profile-1' })],
+  });
+
+  await repository.commit(deleteProfile, { id: 'profile-1' });
+
+  assert.equal(listCollection('drafts')[0].profileId, null);
 });
