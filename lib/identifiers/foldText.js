@@ -7,8 +7,12 @@ const INVISIBLE_PATTERN = /\p{Cf}/gu;
 // NFKC would turn a footnote mark (²) or a list mark (①) into a digit of the adjacent number.
 const NUMERIC_SYMBOL_PATTERN = /\p{No}/gu;
 
+// NFKC keeps Arabic and Persian digits. The last hexadecimal digit of their code is their value.
+const ARABIC_DIGIT_PATTERN = /[\u0660-\u0669\u06F0-\u06F9]/g;
+
 const foldCharacter = memoize((character) =>
   deburr(character.replace(NUMERIC_SYMBOL_PATTERN, ',').normalize('NFKC'))
+    .replace(ARABIC_DIGIT_PATTERN, (digit) => digit.charCodeAt(0) % 16)
     .replace(DASH_PATTERN, '-')
     .replace(INVISIBLE_PATTERN, ''),
 );
