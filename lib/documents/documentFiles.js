@@ -4,7 +4,7 @@ import { createDocumentPath, listContentPaths } from './documentPaths.js';
 import { countPdfPages } from './pdfParsing.js';
 
 const PAGE_LONG_EDGE = 2200;
-const THUMBNAIL_LONG_EDGE = 400;
+export const THUMBNAIL_LONG_EDGE = 400;
 
 /** Returns `{ path, sizeBytes }` for each content file of `documentRecord` that exists. */
 export async function listExistingFiles(files, documentRecord) {

@@ -3,11 +3,11 @@ import chunk from 'lodash/chunk.js';
 import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 import * as v from 'valibot';
+import { THUMBNAIL_LONG_EDGE } from '../documents/documentFiles.js';
 import { documentSchema, JPEG_MIME_TYPE, PDF_MIME_TYPE } from '../documents/documentSchema.js';
-import { countPdfPages } from '../documents/pdfParsing.js';
+import { UNKNOWN_PAGE_COUNT } from '../documents/pageCount.js';
 import { listReferencedPaths } from '../storage/fileCleanup.js';
 
-const THUMBNAIL_LONG_EDGE = 400;
 const JPEG_HEADER_BYTE_COUNT = 64 * 1024;
 // Beyond this many images, several share a document, so that the partition stays below its limit.
 const MAX_SCAN_COUNT = 500;
@@ -59,23 +59,16 @@ async function listScanFields(services, imagePaths, sizeByPath) {
   }));
 }
 
-async function listPdfFields({ files, logger }, pdfPaths, sizeByPath) {
-  const pdfFields = [];
-  for (const path of pdfPaths) {
-    const pageCount = await files
-      .readBytes(files.getUri(path))
-      .then(countPdfPages)
-      .catch(logger.logError);
-    pdfFields.push({
-      mime: PDF_MIME_TYPE,
-      filePath: path,
-      pagePaths: [],
-      thumbnailPath: null,
-      pages: pageCount ?? null,
-      sizeBytes: sizeByPath.get(path),
-    });
-  }
-  return pdfFields;
+// Parsing every PDF would take minutes, so the viewer supplies each page count later.
+function listPdfFields(pdfPaths, sizeByPath) {
+  return pdfPaths.map((path) => ({
+    mime: PDF_MIME_TYPE,
+    filePath: path,
+    pagePaths: [],
+    thumbnailPath: null,
+    pages: UNKNOWN_PAGE_COUNT,
+    sizeBytes: sizeByPath.get(path),
+  }));
 }
 
 /** Returns an unassigned document for each page or PDF that no record of `state` references. */
@@ -86,7 +79,7 @@ export async function createDocumentsForFiles(services, state, { sizeByPath, tim
   );
   const [pdfPaths, imagePaths] = partition(paths, (path) => path.endsWith('.pdf'));
   const fileFields = [
-    ...(await listPdfFields(services, pdfPaths, sizeByPath)),
+    ...listPdfFields(pdfPaths, sizeByPath),
     ...(await listScanFields(services, imagePaths, sizeByPath)),
   ];
   return fileFields.map((fields, index) =>

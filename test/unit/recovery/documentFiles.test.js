@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import range from 'lodash/range.js';
 import { deleteDocument } from '../../../lib/documents/documentOperations.js';
+import { UNKNOWN_PAGE_COUNT } from '../../../lib/documents/pageCount.js';
 import { captureIntoDraft } from '../../../lib/scans/capture.js';
 import { createDraft } from '../../../lib/scans/scanDrafts.js';
 import { discardDraft } from '../../../lib/scans/scanOperations.js';
@@ -30,7 +31,7 @@ test('an unreferenced PDF becomes an unassigned document', async () => {
 
   assert.deepEqual(
     { name, caseId, profileId, pages },
-    { name: 'Recovered document 1', caseId: null, profileId: null, pages: 3 },
+    { name: 'Recovered document 1', caseId: null, profileId: null, pages: UNKNOWN_PAGE_COUNT },
   );
 });
 
