@@ -51,6 +51,12 @@ const FRAMEWORK_IMPORTS = {
   message: 'lib/ does not depend on React, React Native or Expo.',
 };
 
+const UNGUARDED_TEST_IMPORT = {
+  group: ['@playwright/test'],
+  importNames: ['test'],
+  message: 'Use the test of support/browser.js, which fails on any outside request.',
+};
+
 const BARREL_IMPORTS = ['date-fns', 'lodash', '@expo/vector-icons'].map((name) => ({
   name,
   message: 'Metro does not tree-shake. Import the single function or icon set.',
@@ -63,6 +69,12 @@ const MISSING_IN_HERMES = [
   { object: 'Intl', property: 'ListFormat' },
   { object: 'Intl', property: 'Segmenter' },
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
+const ROUTER_PUSH = {
+  object: 'router',
+  property: 'push',
+  message: 'A double tap would stack two screens. Use router.navigate.',
+};
 
 function restrictImports(patterns) {
   return { 'no-restricted-imports': ['error', { paths: BARREL_IMPORTS, patterns }] };
@@ -91,11 +103,12 @@ module.exports = defineConfig([
     rules: {
       ...restrictImports([]),
       'no-restricted-globals': ['error', '__DEV__', 'crypto', 'document', 'window'],
-      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES, ROUTER_PUSH],
     },
   },
   { files: LAYER_FILES, rules: restrictImports([NATIVE_CAPABILITY_IMPORTS]) },
   { files: ['lib/**'], rules: restrictImports([NATIVE_CAPABILITY_IMPORTS, FRAMEWORK_IMPORTS]) },
+  { files: ['test/e2e/**'], rules: restrictImports([UNGUARDED_TEST_IMPORT]) },
   { ...i18next.configs['flat/recommended'], files: ['app/**', 'components/**'] },
   {
     files: ['**/*.config.js', 'plugins/**', 'test/**', 'benchmark/**', 'dev/*.js'],

@@ -10,8 +10,8 @@ export function useGoBack() {
     if (!navigation.isFocused()) {
       return;
     }
-    if (router.canGoBack()) {
-      router.back();
+    if (navigation.canGoBack()) {
+      navigation.goBack();
     } else {
       router.replace('/');
     }

@@ -27,6 +27,8 @@ export const pickers = {
       mediaTypes: ['images'],
       allowsMultipleSelection: true,
       orderedSelection: true,
+      // The iOS image manipulator cannot read 10-bit HEIC, so the library converts it first.
+      preferredAssetRepresentationMode: 'compatible',
     });
     return listPhotos(result);
   },

@@ -29,7 +29,8 @@ export default function TabsLayout() {
         tabBarActiveTintColor: colors.foreground.accent,
         tabBarInactiveTintColor: colors.foreground.muted,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: TEXT_STYLES.badge,
+        // The negative margin cancels the tab's padding, so that each label fits at 320 pt.
+        tabBarLabelStyle: { ...TEXT_STYLES.badge, maxWidth: '120%', marginHorizontal: -5 },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           backgroundColor: colors.background,

@@ -9,13 +9,13 @@ import { ListScreen } from '../../components/ui/ListScreen.js';
 import { RoundButton } from '../../components/ui/RoundButton.js';
 import { TabHeader } from '../../components/ui/TabHeader.js';
 import { useProfileFilter } from '../../hooks/profiles/useProfileFilter.js';
-import { useAllRecords } from '../../hooks/useRecords.js';
+import { useFocusedRecords } from '../../hooks/useFocusedRecords.js';
 import { filterCases, sortCases } from '../../lib/cases/caseLists.js';
 
 export default function CasesRoute() {
   const { t } = useTranslation();
   const router = useRouter();
-  const cases = sortCases(useAllRecords('cases'));
+  const cases = sortCases(useFocusedRecords('cases'));
   const [statusFilter, setStatusFilter] = useState('all');
   const [profileId, setProfileId] = useProfileFilter();
   const hasCases = cases.length > 0;

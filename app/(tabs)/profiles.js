@@ -12,7 +12,7 @@ export default function ProfilesRoute() {
   const { t } = useTranslation();
   const router = useRouter();
   const profiles = useRecords('profiles');
-  const openNewProfile = () => router.push('/profiles/new');
+  const openNewProfile = () => router.navigate('/profiles/new');
 
   return (
     <ListScreen

@@ -11,7 +11,7 @@ import { calculateFilingWindow, explainFilingWindow } from '../../lib/dates/fili
 import { CaseField } from '../cases/CaseField.js';
 import { DateField } from '../forms/DateTimeFields.js';
 import { SubmitButton } from '../forms/SubmitButton.js';
-import { SampleCaseBanner } from '../reminders/SampleCaseBanner.js';
+import { SampleCaseBanner } from '../sample/SampleCaseBanner.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';

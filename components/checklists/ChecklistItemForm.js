@@ -13,6 +13,7 @@ import { DateField } from '../forms/DateTimeFields.js';
 import { FormScreen } from '../forms/FormScreen.js';
 import { TextField } from '../forms/TextField.js';
 import { RemindMeField } from '../reminders/RemindMeField.js';
+import { SampleCaseBanner } from '../sample/SampleCaseBanner.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
 import { Checkbox } from '../ui/Checkbox.js';
@@ -54,6 +55,7 @@ export function ChecklistItemForm({ caseRecord, item }) {
       subtitle={caseRecord.title}
       onSave={(values) => commitWithReminder(updateChecklistItem, { id, caseId, values })}
     >
+      <SampleCaseBanner caseId={caseId} />
       <Card>
         <TextField
           control={control}

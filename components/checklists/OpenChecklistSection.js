@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useMaskedCaseTitle } from '../../hooks/checklists/useMaskedCaseTitle.js';
 import { useRetainedItemIds } from '../../hooks/checklists/useRetainedItemIds.js';
 import { useMaskText } from '../../hooks/identifiers/useMaskText.js';
-import { useAllRecords } from '../../hooks/useRecords.js';
+import { useFocusedRecords } from '../../hooks/useFocusedRecords.js';
 import {
   countDoneItems,
   listOpenItems,
   listPreviewItems,
 } from '../../lib/checklists/checklistLists.js';
+import { useToday } from '../../providers/ClockProvider.js';
 import { Button } from '../ui/Button.js';
 import { EmptyRow } from '../ui/EmptyRow.js';
 import { ListGroup } from '../ui/ListGroup.js';
@@ -36,7 +37,11 @@ export function OpenChecklistSection() {
   const { t } = useTranslation();
   const router = useRouter();
   const { retainedIds, retainItem } = useRetainedItemIds();
-  const items = listOpenItems(useAllRecords('checklistItems'), retainedIds);
+  const items = listOpenItems(useFocusedRecords('checklistItems'), retainedIds);
+  const today = useToday();
+  // Home lists an overdue item above this section.
+  const currentItems = items.filter(({ dueDate }) => dueDate === null || dueDate >= today);
+  const previewItems = listPreviewItems(currentItems, MAX_OPEN_ROW_COUNT);
   const title = t('checklists.open.title');
 
   if (items.length === 0) {
@@ -59,11 +64,13 @@ export function OpenChecklistSection() {
         />
       }
     >
-      <ListGroup>
-        {listPreviewItems(items, MAX_OPEN_ROW_COUNT).map((item) => (
-          <OpenItemRow key={item.id} item={item} onToggle={retainItem} />
-        ))}
-      </ListGroup>
+      {previewItems.length > 0 && (
+        <ListGroup>
+          {previewItems.map((item) => (
+            <OpenItemRow key={item.id} item={item} onToggle={retainItem} />
+          ))}
+        </ListGroup>
+      )}
     </Section>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCapture } from '../../hooks/scans/useCapture.js';
 import { useRecordId } from '../../hooks/useRecordId.js';
 import { createDraft } from '../../lib/scans/scanDrafts.js';
-import { ProgressDialog } from './ProgressDialog.js';
+import { ProgressDialog } from '../ui/ProgressDialog.js';
 import { SourceSheet } from './SourceSheet.js';
 
 /**

@@ -10,6 +10,7 @@ import { PDF_MIME_TYPE } from '../../lib/documents/documentSchema.js';
 import { joinDetails } from '../../lib/text/joinDetails.js';
 import { Banner } from '../ui/Banner.js';
 import { DeleteButton } from '../ui/DeleteButton.js';
+import { ProgressDialog } from '../ui/ProgressDialog.js';
 import { RoundButton } from '../ui/RoundButton.js';
 import { Screen } from '../ui/Screen.js';
 import { StackHeader } from '../ui/StackHeader.js';
@@ -17,7 +18,6 @@ import { DocumentMenu } from './DocumentMenu.js';
 import { DocumentStatus } from './DocumentStatus.js';
 import { PageGallery } from './PageGallery.js';
 import { PdfContent } from './PdfContent.js';
-import { ProgressDialog } from './ProgressDialog.js';
 import { ViewerMessage } from './ViewerMessage.js';
 
 function DocumentContent({ documentRecord }) {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useShareExport } from '../../hooks/export/useShareExport.js';
 import { canExportPdf } from '../../lib/premium/tierLimits.js';
 import { usePremium } from '../../providers/PremiumProvider.js';
-import { ProgressDialog } from '../documents/ProgressDialog.js';
 import { Button } from '../ui/Button.js';
+import { ProgressDialog } from '../ui/ProgressDialog.js';
 
 /** `model` is undefined until a subject is chosen. The free tier opens the Purchase screen. */
 export function ShareExportButton({ model }) {

@@ -12,7 +12,7 @@ import { LinkedDocumentField } from '../documents/LinkedDocumentField.js';
 import { ChoiceField } from '../forms/ChoiceField.js';
 import { FormScreen } from '../forms/FormScreen.js';
 import { TextField } from '../forms/TextField.js';
-import { SampleCaseBanner } from '../reminders/SampleCaseBanner.js';
+import { SampleCaseBanner } from '../sample/SampleCaseBanner.js';
 import { Card } from '../ui/Card.js';
 import { DeleteButton } from '../ui/DeleteButton.js';
 import { MilestoneDateFields } from './MilestoneDateFields.js';

@@ -19,7 +19,7 @@ export function PremiumSettings() {
           icon="star"
           title={t('premium.title')}
           subtitle={t(isPremium ? 'premium.active.title' : 'premium.settings.summary')}
-          onPress={() => router.push('/premium')}
+          onPress={() => router.navigate('/premium')}
         />
         <ListRow
           icon="refresh-cw"

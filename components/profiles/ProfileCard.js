@@ -25,7 +25,7 @@ export const ProfileCard = memo(function ProfileCard({ profile }) {
   ]);
 
   return (
-    <Card onPress={() => router.push(getRecordRoute('profiles', profile))}>
+    <Card onPress={() => router.navigate(getRecordRoute('profiles', profile))}>
       <Row gap="md">
         <Avatar name={name} />
         <View style={layoutStyles.fill}>

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCommit } from '../../hooks/useCommit.js';
-import { useAllRecords } from '../../hooks/useRecords.js';
+import { useFocusedRecords } from '../../hooks/useFocusedRecords.js';
 import { sortCases } from '../../lib/cases/caseLists.js';
 import { deleteProfile } from '../../lib/profiles/profileOperations.js';
 import { CaseCard } from '../cases/CaseCard.js';
@@ -20,7 +20,7 @@ export function ProfileDetail({ profile }) {
   const router = useRouter();
   const commit = useCommit();
   const cases = sortCases(
-    useAllRecords('cases').filter(({ profileId }) => profileId === profile.id),
+    useFocusedRecords('cases').filter(({ profileId }) => profileId === profile.id),
   );
   const openNewCase = () => router.navigate(`/cases/new?profileId=${profile.id}`);
 

@@ -41,7 +41,11 @@ export function Button({
       android_ripple={{ color: colors.ripple, foreground: true }}
       disabled={isDisabled || isBusy}
       containerStyle={[styles.container, style]}
-      buttonStyle={[styles.button, styles[variant], isDisabled && styles.disabled]}
+      buttonStyle={[
+        styles.button,
+        styles[variant],
+        isDisabled && variant !== 'link' && styles.disabled,
+      ]}
       onPress={() => onPress()}
     >
       {isBusy && <ActivityIndicator color={colors.foreground[tone]} />}

@@ -41,7 +41,7 @@ export function createFakeServices() {
     links: createFakeLinks(),
     logger: createFakeLogger(),
     network: createFakeNetwork(),
-    notifications: createFakeNotifications(),
+    notifications: createFakeNotifications({ clock }),
     pickers: createFakePickers(files),
     printing: createFakePrinting(files),
     rulesFeed: createFakeRulesFeed(),

@@ -3,8 +3,8 @@ import { completeEntry, reopenEntry } from '../../lib/agenda/agendaOperations.js
 import { useMaskText } from '../identifiers/useMaskText.js';
 import { useCommitWithReminder } from '../reminders/useCommitWithReminder.js';
 import { useCommit } from '../useCommit.js';
+import { useDoubleTapGuard } from '../useDoubleTapGuard.js';
 import { useToast } from '../useToast.js';
-import { useDoubleTapGuard } from './useDoubleTapGuard.js';
 
 // Done on a linked reminder can be mistaken for dismissing one of its notifications.
 function getCompletionMessageKey({ type, reminder, isOverdue }) {

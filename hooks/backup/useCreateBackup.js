@@ -1,13 +1,10 @@
-import pTimeout from 'p-timeout';
 import { useState } from 'react';
 import { createBackup, shareBackup } from '../../lib/backup/createBackup.js';
+import { waitForShareSheet } from '../../lib/sharing/waitForShareSheet.js';
 import { useRepository } from '../../providers/RecordsProvider.js';
 import { useServices } from '../../providers/ServicesContext.js';
 import { useErrorReporter } from '../useErrorReporter.js';
 import { useBackupTask } from './useBackupTask.js';
-
-// Long enough for the share sheet to cover the button. On iOS its promise may never settle.
-const SHEET_OPENING_TIMEOUT = { milliseconds: 1500, message: false };
 
 /** `backup` is the last result of `createBackup`, or null. */
 export function useCreateBackup(recoveryCode) {
@@ -25,7 +22,7 @@ export function useCreateBackup(recoveryCode) {
   }
 
   function openShareSheet(file) {
-    return pTimeout(shareBackup(services, file).catch(handleShareFailure), SHEET_OPENING_TIMEOUT);
+    return waitForShareSheet(shareBackup(services, file).catch(handleShareFailure));
   }
 
   async function createAndShare(options) {

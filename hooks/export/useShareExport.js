@@ -1,13 +1,10 @@
-import pTimeout from 'p-timeout';
 import { useTranslation } from 'react-i18next';
 import { PDF_MIME_TYPE } from '../../lib/documents/documentSchema.js';
 import { writeExportPdf } from '../../lib/export/exportPdf.js';
+import { waitForShareSheet } from '../../lib/sharing/waitForShareSheet.js';
 import { useServices } from '../../providers/ServicesContext.js';
-import { useExclusiveTask } from '../documents/useExclusiveTask.js';
 import { useErrorReporter } from '../useErrorReporter.js';
-
-// Long enough for the share sheet to cover the button. On iOS its promise may never settle.
-const SHEET_OPENING_TIMEOUT = { milliseconds: 1500, message: false };
+import { useExclusiveTask } from '../useExclusiveTask.js';
 
 /** `shareExport()` opens the share sheet with the PDF of `model`. `progress` is set until then. */
 export function useShareExport(model) {
@@ -22,7 +19,7 @@ export function useShareExport(model) {
     const uri = await writeExportPdf(services, model, t);
     setProgress(null);
     const sheetResult = services.sharing.shareFile(uri, PDF_MIME_TYPE).catch(reportError);
-    await pTimeout(sheetResult, SHEET_OPENING_TIMEOUT);
+    await waitForShareSheet(sheetResult);
   }
 
   return { isSharing: isRunning, progress, shareExport: () => runTask(openShareSheet) };

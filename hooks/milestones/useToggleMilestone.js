@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { completeMilestone, reopenMilestone } from '../../lib/milestones/milestoneOperations.js';
-import { useDoubleTapGuard } from '../agenda/useDoubleTapGuard.js';
 import { useCommitWithReminder } from '../reminders/useCommitWithReminder.js';
+import { useDoubleTapGuard } from '../useDoubleTapGuard.js';
 import { useToast } from '../useToast.js';
 
 /** Returns `toggleMilestone(milestone)`, which completes one with Undo, or reopens a done one. */

@@ -3,8 +3,8 @@ import { isDraftEmpty } from '../../lib/scans/scanDrafts.js';
 import { selectRecord } from '../../lib/storage/selectors.js';
 import { useRepository } from '../../providers/RecordsProvider.js';
 import { useServices } from '../../providers/ServicesContext.js';
-import { useExclusiveTask } from '../documents/useExclusiveTask.js';
 import { useErrorReporter } from '../useErrorReporter.js';
+import { useExclusiveTask } from '../useExclusiveTask.js';
 
 /**
  * `captureFrom(source, replacedPageId)` opens a picker for `draft`. It ends in a call of either

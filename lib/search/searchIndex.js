@@ -15,6 +15,8 @@ const SORT_ORDER_BY_COLLECTION = {
   reminders: { done: 'asc', fireAt: 'asc' },
 };
 
+export const SEARCHED_COLLECTIONS = Object.keys(SORT_ORDER_BY_COLLECTION);
+
 // A commit keeps the identity of unchanged records, so each version of a record is normalized once.
 const entryByRecord = new WeakMap();
 

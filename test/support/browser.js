@@ -1,19 +1,28 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 /** Fails a test on an uncaught error, or on a request to anything but the preview's own server. */
+async function runGuardedTest(page, baseURL, runTest) {
+  const violations = [];
+  page.on('pageerror', (error) => violations.push(`Uncaught error: ${error.message}`));
+  await page.context().route(
+    (url) => url.protocol.startsWith('http') && url.origin !== baseURL,
+    (route) => {
+      violations.push(`Unexpected request: ${route.request().url()}`);
+      return route.abort();
+    },
+  );
+  await runTest(page);
+  expect(violations).toEqual([]);
+}
+
+/** `newDevicePage` is in a second browser context, which shares no storage with `page`. */
 export const test = baseTest.extend({
-  async page({ page, baseURL }, runTest) {
-    const violations = [];
-    page.on('pageerror', (error) => violations.push(`Uncaught error: ${error.message}`));
-    await page.context().route(
-      (url) => url.protocol.startsWith('http') && url.origin !== baseURL,
-      (route) => {
-        violations.push(`Unexpected request: ${route.request().url()}`);
-        return route.abort();
-      },
-    );
-    await runTest(page);
-    expect(violations).toEqual([]);
+  page: ({ page, baseURL }, runTest) => runGuardedTest(page, baseURL, runTest),
+
+  async newDevicePage({ browser, baseURL }, runTest) {
+    const page = await browser.newPage();
+    await runGuardedTest(page, baseURL, runTest);
+    await page.close();
   },
 });
 

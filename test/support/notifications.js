@@ -1,5 +1,4 @@
 import { createFakeServices } from '../../dev/fakes/createFakeServices.js';
-import { createFakeNotifications } from '../../dev/fakes/notifications.js';
 import { joinDateTime, toLocalDateTime } from '../../lib/dates/calendarDates.js';
 import { buildReminder } from './records.js';
 
@@ -10,9 +9,8 @@ export function listScheduledTimes({ notifications }) {
 
 export function createServicesWithPermission(permission) {
   const services = createFakeServices();
-  const notifications = createFakeNotifications({ clock: services.clock });
-  notifications.setPermission(permission);
-  return { ...services, notifications };
+  services.notifications.setPermission(permission);
+  return services;
 }
 
 /** Returns the reminder that "Remind me" stores for `milestone`. */

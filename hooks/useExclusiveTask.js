@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useAsyncAction } from '../useAsyncAction.js';
+import { useAsyncAction } from './useAsyncAction.js';
 
 /**
  * `runTask(task)` calls the async `task(setProgress)` and shows its failure. A call is ignored

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { CORNER_RADIUS, SPACE } from '../../lib/design/metrics.js';
 import { useColors } from '../../providers/AppearanceProvider.js';
-import { Backdrop } from '../ui/Backdrop.js';
-import { layoutStyles, Row } from '../ui/Layout.js';
-import { ModalPortal } from '../ui/ModalPortal.js';
-import { ProgressBar } from '../ui/ProgressBar.js';
-import { Text } from '../ui/Text.js';
+import { Backdrop } from './Backdrop.js';
+import { layoutStyles, Row } from './Layout.js';
+import { ModalPortal } from './ModalPortal.js';
+import { ProgressBar } from './ProgressBar.js';
+import { Text } from './Text.js';
 
 /** Blocks the screen during work on page `pageNumber` of `pageCount`. It cannot be closed. */
 export function ProgressDialog({ pageNumber, pageCount }) {
