@@ -4,16 +4,21 @@ import { CaseForm } from '../../components/cases/CaseForm.js';
 import { PurchaseScreen } from '../../components/premium/PurchaseScreen.js';
 import { useCanAddCase } from '../../hooks/premium/useCanAddCase.js';
 import { useRecord } from '../../hooks/useRecords.js';
+import { findForm } from '../../lib/cases/forms.js';
 import { FREE_CASE_LIMIT } from '../../lib/premium/tierLimits.js';
 
 export default function NewCaseRoute() {
   const { t } = useTranslation();
-  const { profileId } = useLocalSearchParams();
+  const { profileId, formType, origin } = useLocalSearchParams();
   const profile = useRecord('profiles', { id: profileId });
   const canAddCase = useCanAddCase();
 
   if (!canAddCase) {
     return <PurchaseScreen reason={t('premium.caseLimit', { limit: FREE_CASE_LIMIT })} />;
   }
-  return <CaseForm profileId={profile?.id} />;
+  const presetValues = {
+    profileId: profile?.id ?? null,
+    formType: findForm(String(formType ?? ''))?.number ?? '',
+  };
+  return <CaseForm presetValues={presetValues} opensSavedCase={origin !== 'calculator'} />;
 }

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useFiledStatus } from '../../hooks/cases/useFiledStatus.js';
 import { useTemplateOffer } from '../../hooks/templates/useTemplateOffer.js';
 import { useCommit } from '../../hooks/useCommit.js';
 import { useRecordId } from '../../hooks/useRecordId.js';
@@ -27,16 +28,22 @@ const NEW_CASE_VALUES = {
   priorityDate: null,
   filedDate: null,
   status: 'draft',
+  profileId: null,
   notes: '',
 };
 
-/** Edits `caseRecord`, or without one creates a case for the optional `profileId`. */
-export function CaseForm({ caseRecord, profileId = null }) {
+/**
+ * Edits `caseRecord`, or without one creates a case from `presetValues`. Saving goes back, or with
+ * `opensSavedCase` to Case detail.
+ */
+export function CaseForm({ caseRecord, presetValues, opensSavedCase = false }) {
   const { t } = useTranslation();
   const router = useRouter();
   const commit = useCommit();
   const id = useRecordId(caseRecord);
-  const form = useSchemaForm(caseFormSchema, caseRecord ?? { ...NEW_CASE_VALUES, profileId });
+  const initialValues = caseRecord ?? { ...NEW_CASE_VALUES, ...presetValues };
+  const form = useSchemaForm(caseFormSchema, initialValues);
+  useFiledStatus(form, initialValues);
   const { control } = form;
   const formType = useWatch({ control, name: 'formType' });
   const template = caseRecord ? undefined : findFormTemplate(formType);
@@ -45,14 +52,14 @@ export function CaseForm({ caseRecord, profileId = null }) {
     value,
     label: t(`cases.statuses.${value}`),
   }));
-  const openNewCase = () => router.replace(getRecordRoute('cases', { id }));
+  const openSavedCase = () => router.replace(getRecordRoute('cases', { id }));
 
   return (
     <FormScreen
       form={form}
       title={t(caseRecord ? 'cases.edit' : 'cases.new')}
       onSave={(values) => commit(saveCase, { id, values, templateLines: offer.acceptedLines })}
-      onSaved={caseRecord ? undefined : openNewCase}
+      onSaved={opensSavedCase ? openSavedCase : undefined}
     >
       <Card title={t('cases.groups.case')}>
         <TextField

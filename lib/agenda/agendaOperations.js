@@ -1,3 +1,4 @@
+import { saveMilestone } from '../milestones/milestoneOperations.js';
 import { putDatedRecord } from '../reminders/linkedReminders.js';
 import { putRecord } from '../storage/changeSet.js';
 import { requireRecord, selectRecords } from '../storage/selectors.js';
@@ -11,8 +12,10 @@ function setRecordDone(state, { collection, record, isDone }, context) {
     );
 
   switch (collection) {
-    case 'milestones':
-      return updateDatedRecord('milestone', { state: isDone ? 'done' : 'planned' });
+    case 'milestones': {
+      const values = { state: isDone ? 'done' : 'planned' };
+      return saveMilestone(state, { id: record.id, caseId: record.caseId, values }, context);
+    }
     case 'checklistItems':
       return updateDatedRecord('checklistItem', { done: isDone });
     case 'documents':

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual.js';
 import { unlinkDocuments } from '../documents/documentLinks.js';
 import { putDatedRecord } from '../reminders/linkedReminders.js';
 import { putRecord, removeRecord } from '../storage/changeSet.js';
@@ -5,13 +6,25 @@ import { COLLECTION_NAMES } from '../storage/collections.js';
 import { selectRecord, selectRecords } from '../storage/selectors.js';
 import { addTemplateLines } from '../templates/templateOperations.js';
 import { listSharedDocuments } from './caseDeletion.js';
+import { applyCaseToStep } from './filingSteps.js';
+
+function updateFilingSteps(state, { caseRecord, previousCase }, context) {
+  return selectRecords(state, 'milestones', caseRecord.id).flatMap((previousRecord) => {
+    const record = applyCaseToStep(previousRecord, caseRecord, previousCase);
+    return isEqual(record, previousRecord)
+      ? []
+      : putDatedRecord(state, { type: 'milestone', previousRecord, record }, context);
+  });
+}
 
 /** Creates or updates the case `id`, and adds the records of `templateLines` to it. */
 export function saveCase(state, { id, values, templateLines = [] }, context) {
-  const baseRecord = selectRecord(state, 'cases', { id }) ?? { id, createdAt: context.timestamp };
+  const previousCase = selectRecord(state, 'cases', { id });
+  const baseRecord = previousCase ?? { id, createdAt: context.timestamp };
   const caseRecord = { ...baseRecord, ...values, updatedAt: context.timestamp };
   return [
     putRecord('cases', caseRecord),
+    ...updateFilingSteps(state, { caseRecord, previousCase }, context),
     ...addTemplateLines(state, { caseRecord, lines: templateLines }, context),
   ];
 }

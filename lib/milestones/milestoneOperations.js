@@ -1,5 +1,7 @@
+import { applyStepToCase, isFilingStep } from '../cases/filingSteps.js';
 import { splitDateTime } from '../dates/calendarDates.js';
 import { putDatedRecord, removeDatedRecord } from '../reminders/linkedReminders.js';
+import { putRecord } from '../storage/changeSet.js';
 import { getNextOrder, requireRecord, selectRecord, selectRecords } from '../storage/selectors.js';
 
 function createMilestone(state, { id, caseId }) {
@@ -7,16 +9,22 @@ function createMilestone(state, { id, caseId }) {
   return { id, caseId, isSample, order: getNextOrder(selectRecords(state, 'milestones', caseId)) };
 }
 
+function updateCaseFiling(state, { previousRecord, record }, { timestamp }) {
+  const caseRecord = requireRecord(state, 'cases', { id: record.caseId });
+  if (!isFilingStep(record, caseRecord)) {
+    return [];
+  }
+  const updatedCase = applyStepToCase(caseRecord, record, previousRecord);
+  return [putRecord('cases', { ...updatedCase, updatedAt: timestamp })];
+}
+
 /** Creates or updates a milestone. See `putDatedRecord` for `values.notificationOffsetDays`. */
 export function saveMilestone(state, { id, caseId, values }, context) {
   const { notificationOffsetDays, ...fields } = values;
   const previousRecord = selectRecord(state, 'milestones', { id, caseId });
   const record = { ...(previousRecord ?? createMilestone(state, { id, caseId })), ...fields };
-  return putDatedRecord(
-    state,
-    { type: 'milestone', previousRecord, record, notificationOffsetDays },
-    context,
-  );
+  const input = { type: 'milestone', previousRecord, record, notificationOffsetDays };
+  return [...putDatedRecord(state, input, context), ...updateCaseFiling(state, input, context)];
 }
 
 /**

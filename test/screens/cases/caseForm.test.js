@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildCase } from '../../support/records.js';
 import { renderApp } from '../../support/renderApp.js';
 import { readStoredRecords } from '../../support/repository.js';
-import { enterText, pressButton } from '../../support/userActions.js';
+import { enterText, pickDateOrTime, pressButton, pressControl } from '../../support/userActions.js';
 
 test('acceptance check 2: a pasted receipt number is normalized and validated', async () => {
   await renderApp({ url: '/cases/new' });
@@ -93,4 +93,43 @@ test('saving an edit returns to Case detail', async () => {
   await pressButton('Save');
 
   expect(screen.getByRole('heading', { name: 'Work permit' })).toBeOnTheScreen();
+});
+
+test('a past filing date changes the status from Draft to Filed', async () => {
+  await renderApp({ url: '/cases/new' });
+
+  await pickDateOrTime('Filing date', '2026-11-02');
+
+  expect(screen.getByRole('radio', { name: 'Filed' })).toBeChecked();
+});
+
+test('a receipt number changes the status from Draft to Filed', async () => {
+  await renderApp({ url: '/cases/new' });
+
+  await enterText('Receipt number', 'IOE1234567890');
+
+  expect(screen.getByRole('radio', { name: 'Filed' })).toBeChecked();
+});
+
+test('a future filing date keeps the status Draft', async () => {
+  await renderApp({ url: '/cases/new' });
+
+  await pickDateOrTime('Filing date', '2027-03-01');
+
+  expect(screen.getByRole('radio', { name: 'Draft' })).toBeChecked();
+});
+
+test('a filing date keeps a status that the user chose', async () => {
+  await renderApp({ url: '/cases/new' });
+  await pressControl('radio', 'Approved');
+
+  await pickDateOrTime('Filing date', '2026-11-02');
+
+  expect(screen.getByRole('radio', { name: 'Approved' })).toBeChecked();
+});
+
+test('an unknown formType parameter is ignored', async () => {
+  await renderApp({ url: '/cases/new?formType=unknown' });
+
+  expect(screen.getByLabelText('Form')).toHaveDisplayValue('');
 });
