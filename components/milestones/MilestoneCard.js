@@ -21,7 +21,8 @@ export function MilestoneCard({ milestone, status, elapsedDays, isNext, onToggle
   const { t } = useTranslation();
   const router = useRouter();
   const { name, type, date, startTime, location, documentId, isSample } = milestone;
-  const dateText = date ? formatDateAndTime(date, startTime) : t('milestones.noDate');
+  const undatedText = t(status.isDone ? 'milestones.states.done' : 'milestones.noDate');
+  const dateText = date ? formatDateAndTime(date, startTime) : undatedText;
   const hasCountdown = date !== null && !status.isDone;
 
   return (

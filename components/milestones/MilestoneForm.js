@@ -6,10 +6,12 @@ import { useCommit } from '../../hooks/useCommit.js';
 import { useRecordId } from '../../hooks/useRecordId.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { getSavedMilestoneValues } from '../../lib/milestones/milestoneDefaults.js';
+import { listPlannedMilestones } from '../../lib/milestones/milestoneLists.js';
 import { deleteMilestone, saveMilestone } from '../../lib/milestones/milestoneOperations.js';
 import { MILESTONE_STATES, milestoneFormSchema } from '../../lib/milestones/milestoneSchema.js';
 import { LinkedDocumentField } from '../documents/LinkedDocumentField.js';
 import { ChoiceField } from '../forms/ChoiceField.js';
+import { FieldLayout } from '../forms/FieldLayout.js';
 import { FormScreen } from '../forms/FormScreen.js';
 import { TextField } from '../forms/TextField.js';
 import { SampleCaseBanner } from '../sample/SampleCaseBanner.js';
@@ -17,20 +19,29 @@ import { Card } from '../ui/Card.js';
 import { DeleteButton } from '../ui/DeleteButton.js';
 import { MilestoneDateFields } from './MilestoneDateFields.js';
 import { MilestoneTypeField } from './MilestoneTypeField.js';
+import { PlannedMilestoneRows } from './PlannedMilestoneRows.js';
 
-/** Edits `milestone`, or without one creates a milestone in `caseRecord` from `initialValues`. */
-export function MilestoneForm({ caseRecord, milestone, initialValues }) {
+/**
+ * Edits `milestone` with `initialValues` applied, or creates one in `caseRecord` from them. It
+ * offers the planned `suggestions` of the chosen type to `onSelectSuggestion(milestone, values)`.
+ */
+export function MilestoneForm({
+  caseRecord,
+  milestone,
+  initialValues,
+  suggestions = [],
+  onSelectSuggestion,
+}) {
   const { t } = useTranslation();
   const commit = useCommit();
   const commitWithReminder = useCommitWithReminder();
   const reference = { id: useRecordId(milestone), caseId: caseRecord.id };
   const storedOffsetDays = useNotificationOffsetDays(reference);
-  const form = useSchemaForm(
-    milestoneFormSchema,
-    milestone ? getSavedMilestoneValues(milestone, storedOffsetDays) : initialValues,
-  );
+  const savedValues = milestone && getSavedMilestoneValues(milestone, storedOffsetDays);
+  const form = useSchemaForm(milestoneFormSchema, { ...savedValues, ...initialValues });
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
+  const plannedMilestones = listPlannedMilestones(suggestions, type);
   const stateOptions = MILESTONE_STATES.map((value) => ({
     value,
     label: t(`milestones.states.${value}`),
@@ -46,6 +57,14 @@ export function MilestoneForm({ caseRecord, milestone, initialValues }) {
       <SampleCaseBanner caseId={caseRecord.id} />
       <Card>
         <MilestoneTypeField form={form} />
+        {plannedMilestones.length > 0 && (
+          <FieldLayout label={t('milestones.planned.title')}>
+            <PlannedMilestoneRows
+              milestones={plannedMilestones}
+              onSelect={(suggestion) => onSelectSuggestion(suggestion, form.getValues())}
+            />
+          </FieldLayout>
+        )}
         <TextField
           control={control}
           name="name"
@@ -58,7 +77,7 @@ export function MilestoneForm({ caseRecord, milestone, initialValues }) {
           label={t('milestones.fields.document')}
         />
       </Card>
-      <MilestoneDateFields control={control} />
+      <MilestoneDateFields control={control} savedDate={milestone?.date} />
       <Card>
         <ChoiceField
           control={control}

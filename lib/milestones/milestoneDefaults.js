@@ -1,3 +1,4 @@
+import pickBy from 'lodash/pickBy.js';
 import xor from 'lodash/xor.js';
 import { parseDateParameter } from '../dates/dateParameter.js';
 import { MILESTONE_TYPES } from './milestoneSchema.js';
@@ -35,6 +36,11 @@ export function getNewMilestoneValues({ type, date, documentId = null }) {
     state: 'planned',
     notificationOffsetDays: getDefaultOffsetDays(validType),
   };
+}
+
+/** Returns the non-empty values of a new milestone's form, which carry over to a planned one. */
+export function getEnteredValues({ name, date, startTime, location, documentId }) {
+  return pickBy({ name, date, startTime, location, documentId });
 }
 
 /** An undated milestone cannot store a reminder, so it gets the default along with its date. */

@@ -1,4 +1,3 @@
-import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { countDaysBetween } from '../dates/calendarDates.js';
 
@@ -13,23 +12,51 @@ export function listUpcomingMilestones(milestones, today) {
   );
 }
 
-function countElapsedDays(previousMilestone, milestone) {
-  return previousMilestone?.date && milestone.date
-    ? countDaysBetween(previousMilestone.date, milestone.date)
-    : null;
+export function listPlannedMilestones(milestones, type) {
+  return sortMilestones(
+    milestones.filter((milestone) => milestone.state === 'planned' && milestone.type === type),
+  );
+}
+
+/** An undated done milestone follows the dated one that precedes it in `order`. */
+function sortDoneMilestones(milestones) {
+  const sortDateByMilestone = new Map();
+  let sortDate = '';
+  for (const milestone of sortBy(milestones, 'order')) {
+    sortDate = milestone.date ?? sortDate;
+    sortDateByMilestone.set(milestone, sortDate);
+  }
+  return sortBy(milestones, [
+    (milestone) => sortDateByMilestone.get(milestone),
+    'date',
+    'startTime',
+    'order',
+  ]);
+}
+
+/** Maps each of the sorted `milestones` that follows a dated one to the days between them. */
+function countElapsedDays(milestones) {
+  const dated = milestones.filter(({ date }) => date !== null);
+  return new Map(
+    dated
+      .slice(1)
+      .map((milestone, index) => [milestone, countDaysBetween(dated[index].date, milestone.date)]),
+  );
 }
 
 /**
  * Returns `{ milestone, elapsedDays, isNext }` for the done milestones, then for the planned ones.
- * `elapsedDays` counts from the previous done milestone, and is null without both dates.
+ * `elapsedDays` counts from the previous dated done milestone, and is null without both dates.
  */
 export function listTimelineRows(milestones, today) {
-  const [done, planned] = partition(sortMilestones(milestones), ({ state }) => state === 'done');
+  const done = sortDoneMilestones(milestones.filter(({ state }) => state === 'done'));
+  const planned = sortMilestones(milestones.filter(({ state }) => state === 'planned'));
+  const elapsedDaysByMilestone = countElapsedDays(done);
   const nextMilestone = planned.find(({ date }) => date === null || date >= today);
   return [
-    ...done.map((milestone, index) => ({
+    ...done.map((milestone) => ({
       milestone,
-      elapsedDays: countElapsedDays(done[index - 1], milestone),
+      elapsedDays: elapsedDaysByMilestone.get(milestone) ?? null,
       isNext: false,
     })),
     ...planned.map((milestone) => ({

@@ -186,3 +186,15 @@ test('the timeline shows the days between done steps', async () => {
 
   expect(screen.getByText('42 days later')).toBeOnTheScreen();
 });
+
+test('an undated done step does not ask for a date', async () => {
+  await renderCase('', { milestones: [buildMilestone({ date: null, state: 'done' })] });
+
+  expect(screen.getByText('Step · Done')).toBeOnTheScreen();
+});
+
+test('an undated deadline says that notifications need a date', async () => {
+  await renderCase('/milestones/new?type=deadline');
+
+  expect(screen.getByText('Alerts need a date.')).toBeOnTheScreen();
+});

@@ -36,3 +36,27 @@ test('the soonest planned milestone is the next one', () => {
 test('the current rows start at the last done milestone', () => {
   assert.deepEqual(listNames(sliceCurrentRows(ROWS, 3)), ['Biometrics', 'Interview', 'Decision']);
 });
+
+test('an undated done milestone stays between the done milestones around it', () => {
+  const milestones = [
+    buildMilestone({ name: 'Filed', date: '2026-11-01', state: 'done', order: 0 }),
+    buildMilestone({ name: 'Receipt', date: null, state: 'done', order: 1 }),
+    buildMilestone({ name: 'Biometrics', date: '2026-12-13', state: 'done', order: 2 }),
+  ];
+
+  const rows = listTimelineRows(milestones, '2027-01-07');
+
+  assert.deepEqual(listNames(rows), ['Filed', 'Receipt', 'Biometrics']);
+});
+
+test('days are counted across an undated done milestone', () => {
+  const milestones = [
+    buildMilestone({ date: '2026-11-01', state: 'done', order: 0 }),
+    buildMilestone({ date: null, state: 'done', order: 1 }),
+    buildMilestone({ date: '2026-12-13', state: 'done', order: 2 }),
+  ];
+
+  const rows = listTimelineRows(milestones, '2027-01-07');
+
+  assert.equal(rows.at(-1).elapsedDays, 42);
+});

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { MilestoneForm } from '../../../../components/milestones/MilestoneForm.js';
+import { NewMilestoneScreen } from '../../../../components/milestones/NewMilestoneScreen.js';
 import { RecordGuard } from '../../../../components/navigation/RecordGuard.js';
 import { useRouteCase } from '../../../../hooks/cases/useRouteCase.js';
 import { useRecordById } from '../../../../hooks/useRecords.js';
@@ -12,7 +12,11 @@ export default function NewMilestoneRoute() {
   const initialValues = getNewMilestoneValues({ type, date, documentId: linkedDocument?.id });
   return (
     <RecordGuard record={caseRecord}>
-      <MilestoneForm caseRecord={caseRecord} initialValues={initialValues} />
+      <NewMilestoneScreen
+        caseRecord={caseRecord}
+        initialValues={initialValues}
+        hasChosenType={type === initialValues.type}
+      />
     </RecordGuard>
   );
 }
