@@ -8,16 +8,15 @@ import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { saveFilingWindow } from '../../lib/calculator/calculatorOperations.js';
 import { createCalculatorFormSchema, findDefaultCaseId } from '../../lib/calculator/filingRules.js';
 import { calculateFilingWindow, explainFilingWindow } from '../../lib/dates/filingWindows.js';
-import { CaseField } from '../cases/CaseField.js';
 import { DateField } from '../forms/DateTimeFields.js';
 import { SubmitButton } from '../forms/SubmitButton.js';
-import { SampleCaseBanner } from '../sample/SampleCaseBanner.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';
 import { StackHeader } from '../ui/StackHeader.js';
 import { Text } from '../ui/Text.js';
 import { FilingWindowResult } from './FilingWindowResult.js';
+import { SaveEstimateCard } from './SaveEstimateCard.js';
 
 /** Calculates the filing window of `rule` once it has every date, and saves it to a case. */
 export function CalculatorForm({ rule }) {
@@ -31,16 +30,20 @@ export function CalculatorForm({ rule }) {
     caseId: findDefaultCaseId(rule, cases),
   });
   const { control } = form;
-  const { inputDates, caseId } = useWatch({ control });
+  const { inputDates } = useWatch({ control });
   const isComplete = rule.inputNames.every((name) => inputDates[name]);
   const canSave = isComplete && cases.length > 0;
 
+  const createEstimate = (dates) => ({
+    ...calculateFilingWindow(rule.id, dates),
+    startName: t('calculator.save.startName', { form: rule.formNumber }),
+    endName: t('calculator.save.endName', { form: rule.formNumber }),
+  });
+
   async function saveAndOpenTimeline(values) {
     const isSaved = await commitWithReminder(saveFilingWindow, {
-      ...calculateFilingWindow(rule.id, values.inputDates),
+      ...createEstimate(values.inputDates),
       caseId: values.caseId,
-      startName: t('calculator.save.startName', { form: rule.formNumber }),
-      endName: t('calculator.save.endName', { form: rule.formNumber }),
     });
     if (isSaved) {
       router.replace(`/cases/${values.caseId}/milestones`);
@@ -76,21 +79,15 @@ export function CalculatorForm({ rule }) {
           />
         ))}
       </Card>
-      {isComplete && <FilingWindowResult filingWindow={explainFilingWindow(rule.id, inputDates)} />}
       {isComplete && (
-        <Card title={t('calculator.save.title')}>
-          <Text tone="muted">{t('calculator.save.message')}</Text>
-          {canSave ? (
-            <CaseField control={control} />
-          ) : (
-            <Button
-              icon="plus"
-              title={t('cases.add')}
-              onPress={() => router.navigate('/cases/new')}
-            />
-          )}
-          <SampleCaseBanner caseId={caseId} />
-        </Card>
+        <FilingWindowResult filingWindow={explainFilingWindow(rule.id, inputDates)}>
+          <SaveEstimateCard
+            form={form}
+            formNumber={rule.formNumber}
+            cases={cases}
+            estimate={createEstimate(inputDates)}
+          />
+        </FilingWindowResult>
       )}
       <Button
         variant="secondary"

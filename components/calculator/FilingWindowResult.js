@@ -32,8 +32,8 @@ function CalculationStep({ step }) {
   return <DetailRow label={t(`calculator.steps.${step.name}`)} value={equation} />;
 }
 
-/** Shows a result of `explainFilingWindow`. */
-export function FilingWindowResult({ filingWindow }) {
+/** Shows a result of `explainFilingWindow`, with `children` between its dates and arithmetic. */
+export function FilingWindowResult({ filingWindow, children }) {
   const { t } = useTranslation();
   const { startDate, endDate, steps } = filingWindow;
   return (
@@ -43,6 +43,7 @@ export function FilingWindowResult({ filingWindow }) {
         {endDate && <WindowBound label={t('calculator.endDate')} date={endDate} />}
         <Text variant="secondary">{t('calculator.disclaimer')}</Text>
       </Card>
+      {children}
       <Card title={t('calculator.arithmetic')}>
         {steps.map((step) => (
           <CalculationStep key={step.name} step={step} />

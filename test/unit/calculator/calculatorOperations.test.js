@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { saveFilingWindow } from '../../../lib/calculator/calculatorOperations.js';
-import { buildCase } from '../../support/records.js';
+import { buildCase, buildMilestone } from '../../support/records.js';
 import { seedRepository } from '../../support/repository.js';
 
 const INPUT = {
@@ -51,4 +51,29 @@ test('saving the same window again adds nothing', async () => {
   await repository.commit(saveFilingWindow, INPUT);
 
   assert.equal(listCollection('milestones').length, 2);
+});
+
+test('a recalculated date moves the reminder of the earlier estimate', async () => {
+  const { repository, listCollection } = await seedFilingWindow();
+
+  await repository.commit(saveFilingWindow, { ...INPUT, startDate: '2027-05-01' });
+
+  assert.deepEqual(
+    listCollection('reminders').map(({ fireAt }) => fireAt),
+    ['2027-05-01T09:00', '2027-06-29T09:00'],
+  );
+});
+
+test('a done estimate keeps its date', async () => {
+  const { repository, listCollection } = await seedRepository({
+    cases: [buildCase()],
+    milestones: [buildMilestone({ name: 'Last day', date: '2026-03-01', state: 'done' })],
+  });
+
+  await repository.commit(saveFilingWindow, { ...INPUT, startDate: null });
+
+  assert.deepEqual(
+    listCollection('milestones').map(({ date }) => date),
+    ['2026-03-01', '2027-06-29'],
+  );
 });
