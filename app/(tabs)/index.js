@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { BackupNotice } from '../../components/backup/BackupNotice.js';
 import { UnfinishedScanBanner } from '../../components/documents/UnfinishedScanBanner.js';
 import { HomeContent } from '../../components/home/HomeContent.js';
 import { NotificationBanner } from '../../components/reminders/NotificationBanner.js';
@@ -40,7 +39,6 @@ export default function HomeRoute() {
     >
       <NotificationBanner />
       <UnfinishedScanBanner />
-      <BackupNotice />
       {hasCases || hasOtherRecords ? (
         <HomeContent hasCases={hasCases} />
       ) : (

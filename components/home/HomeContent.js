@@ -5,6 +5,7 @@ import { useToggleEntry } from '../../hooks/agenda/useToggleEntry.js';
 import { groupHomeEntries } from '../../lib/home/homeSections.js';
 import { useToday } from '../../providers/ClockProvider.js';
 import { AgendaSection } from '../agenda/AgendaSection.js';
+import { BackupNotice } from '../backup/BackupNotice.js';
 import { OpenChecklistSection } from '../checklists/OpenChecklistSection.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
@@ -48,15 +49,7 @@ export function HomeContent({ hasCases }) {
         </Card>
       )}
       <QuickActions />
-      <AgendaSection
-        title={t('home.reminders.title')}
-        entries={reminders}
-        listRoute="/reminders"
-        emptyIcon="bell"
-        emptyMessage={t('home.reminders.empty')}
-        onToggle={toggleEntry}
-      />
-      {hasCases && <OpenChecklistSection />}
+      <BackupNotice />
       {hasCases && (
         <AgendaSection
           title={t('home.milestones.title')}
@@ -66,9 +59,18 @@ export function HomeContent({ hasCases }) {
           emptyMessage={t(nextEntry ? 'home.milestones.noOthers' : 'home.milestones.empty')}
         />
       )}
+      <AgendaSection
+        title={t('home.reminders.title')}
+        entries={reminders}
+        listRoute="/reminders"
+        emptyIcon="bell"
+        emptyMessage={t('home.reminders.empty')}
+        onToggle={toggleEntry}
+      />
       {documents.length > 0 && (
         <AgendaSection title={t('home.documents.title')} entries={documents} listRoute="/agenda" />
       )}
+      {hasCases && <OpenChecklistSection />}
     </>
   );
 }

@@ -57,7 +57,7 @@ export function QuickActions() {
       />
       <ActionTile
         icon="hash"
-        title={t('home.actions.calculator')}
+        title={t('calculator.title')}
         onPress={() => router.navigate('/calculator')}
       />
       <ActionTile

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import partition from 'lodash/partition.js';
 import { useTranslation } from 'react-i18next';
 import { useAgenda } from '../../hooks/agenda/useAgenda.js';
 import { useToggleEntry } from '../../hooks/agenda/useToggleEntry.js';
@@ -6,14 +7,17 @@ import { groupReminderEntries } from '../../lib/agenda/agendaGroups.js';
 import { useToday } from '../../providers/ClockProvider.js';
 import { AgendaCard } from '../agenda/AgendaCard.js';
 import { CaseSection, PREVIEW_ROW_COUNT } from '../cases/CaseSection.js';
+import { EmptyRow } from '../ui/EmptyRow.js';
 import { RoundButton } from '../ui/RoundButton.js';
 
+/** Case detail lists milestones above this section, so their reminders are only counted here. */
 export function CaseRemindersSection({ caseId }) {
   const { t } = useTranslation();
   const router = useRouter();
   const toggleEntry = useToggleEntry();
   const { overdue, upcoming } = groupReminderEntries(useAgenda(caseId), useToday());
   const entries = [...overdue, ...upcoming];
+  const [milestoneEntries, otherEntries] = partition(entries, { collection: 'milestones' });
 
   return (
     <CaseSection
@@ -30,9 +34,15 @@ export function CaseRemindersSection({ caseId }) {
         />
       }
     >
-      {entries.slice(0, PREVIEW_ROW_COUNT).map((entry) => (
+      {otherEntries.slice(0, PREVIEW_ROW_COUNT).map((entry) => (
         <AgendaCard key={entry.id} entry={entry} onToggle={toggleEntry} />
       ))}
+      {milestoneEntries.length > 0 && (
+        <EmptyRow
+          icon="bell"
+          message={t('reminders.milestoneCount', { count: milestoneEntries.length })}
+        />
+      )}
     </CaseSection>
   );
 }

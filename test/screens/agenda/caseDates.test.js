@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { createServicesWithPermission, listScheduledTimes } from '../../support/notifications.js';
+import {
+  buildLinkedReminder,
+  createServicesWithPermission,
+  listScheduledTimes,
+} from '../../support/notifications.js';
 import {
   buildCase,
   buildChecklistItem,
@@ -46,6 +50,19 @@ test('Case detail counts its overdue dates', async () => {
   });
 
   expect(screen.getByText('1 date is overdue')).toBeOnTheScreen();
+});
+
+test('Case detail counts the reminder of a milestone instead of repeating its card', async () => {
+  const milestone = buildMilestone({ type: 'appointment' });
+
+  await renderCaseDetail({
+    ...RECORDS,
+    milestones: [milestone],
+    reminders: [buildLinkedReminder(milestone)],
+  });
+
+  expect(screen.getAllByText('Biometrics')).toHaveLength(1);
+  expect(screen.getByText('1 milestone has a reminder.')).toBeOnTheScreen();
 });
 
 test('closing a case offers to complete its open items and reminders', async () => {

@@ -170,3 +170,25 @@ test('Add note asks which of several cases', async () => {
 
   expect(screen).toHavePathname('/cases/case-2/notes/new');
 });
+
+test('overdue dates precede the backup notice', async () => {
+  await renderHome({ milestones: [MISSED_DEADLINE] });
+
+  const [firstText] = screen.getAllByText(/^(Send evidence|Your records are only on this phone)$/);
+  expect(firstText).toHaveTextContent('Send evidence');
+});
+
+test('upcoming milestones precede open checklist items', async () => {
+  await renderHome({ milestones: [INTERVIEW] });
+
+  const [firstHeading] = screen.getAllByRole('heading', { name: /milestones|checklist items/ });
+  expect(firstHeading).toHaveTextContent('Upcoming milestones');
+});
+
+test('the date calculator opens from a quick action of the same name', async () => {
+  await renderHome();
+
+  await pressButton('Date calculator');
+
+  expect(screen.getByRole('heading', { name: 'Date calculator' })).toBeOnTheScreen();
+});
