@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { CaseOverdueBanner } from '../agenda/CaseOverdueBanner.js';
 import { ClosedCasePrompt } from '../agenda/ClosedCasePrompt.js';
 import { CaseChecklistSection } from '../checklists/CaseChecklistSection.js';
+import { CaseCivicsLink } from '../civics/CaseCivicsLink.js';
 import { CaseDocumentsSection } from '../documents/CaseDocumentsSection.js';
 import { ExportButton } from '../export/ExportButton.js';
 import { CaseMilestonesSection } from '../milestones/CaseMilestonesSection.js';
@@ -52,6 +53,7 @@ export function CaseDetail({ caseRecord }) {
       <CaseDocumentsSection caseId={caseId} />
       <CaseRemindersSection caseId={caseId} />
       <CaseNotesSection caseId={caseId} summary={caseRecord.notes} />
+      <CaseCivicsLink caseId={caseId} />
       <CasePrepCardsLink caseId={caseId} title={t('prepCards.title')} />
       <ExportButton caseId={caseId} />
       <Button

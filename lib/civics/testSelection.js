@@ -1,11 +1,14 @@
 import sortBy from 'lodash/sortBy.js';
 import { FINISHED_CASE_STATUSES } from '../cases/caseSchema.js';
+import { addCalendarMonths } from '../dates/calendarDates.js';
 import { listUpcomingMilestones } from '../milestones/milestoneLists.js';
-import { listRecords, selectRecords } from '../storage/selectors.js';
+import { listRecords, selectRecord, selectRecords } from '../storage/selectors.js';
 import { selectCivicsSettings } from './civicsSettings.js';
 
 // FR Doc. 2025-18050.
 const FIRST_2025_TEST_FILING_DATE = '2025-10-20';
+
+const SENIOR_AGE_MONTHS = 65 * 12;
 
 /** `filedDate` is null for an N-400 that is not yet filed. */
 export function getTestVersion(filedDate) {
@@ -39,11 +42,24 @@ export function selectTestVersion(state) {
   return selectCivicsSettings(state).testVersion ?? getTestVersion(filedDate);
 }
 
-/** Returns the next interview milestone of the source case or, without one, of any open N-400. */
-export function selectNextInterview(state, today) {
+/** Returns the source case or, without one, every open N-400. */
+export function listLearnerCases(state) {
   const sourceCase = selectSourceCase(state);
-  const cases = sourceCase ? [sourceCase] : listNaturalizationCases(listRecords(state.cases));
+  return sourceCase ? [sourceCase] : listNaturalizationCases(listRecords(state.cases));
+}
+
+export function selectNextInterview(state, today) {
+  const cases = listLearnerCases(state);
   const milestones = cases.flatMap(({ id }) => selectRecords(state, 'milestones', id));
   const interviews = milestones.filter(({ type }) => type === 'interview');
   return listUpcomingMilestones(interviews, today)[0];
+}
+
+/** Returns whether the source case's profile has a `dob` that is under 65 years before filing. */
+export function isBelowSeniorAge(state, today) {
+  const sourceCase = selectSourceCase(state);
+  const dob = selectRecord(state, 'profiles', { id: sourceCase?.profileId })?.dob;
+  return (
+    Boolean(dob) && addCalendarMonths(dob, SENIOR_AGE_MONTHS) > (sourceCase.filedDate ?? today)
+  );
 }
