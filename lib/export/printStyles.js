@@ -1,13 +1,10 @@
 import { COLOR_SCHEMES } from '../design/colorSchemes.js';
-import { PAGE_MARGINS } from './pageMargins.js';
 
 const { border, foreground } = COLOR_SCHEMES.light;
-const { top, right, bottom, left } = PAGE_MARGINS;
 
 // Rows use floats, which keep a long note in normal flow so that it can continue on the next page.
 // Nothing depends on a background color, since a web view may omit backgrounds in print.
 export const PRINT_STYLES = `
-@page { size: letter; margin: ${top}pt ${right}pt ${bottom}pt ${left}pt; }
 * { box-sizing: border-box; margin: 0; }
 body {
   color: ${foreground.default};

@@ -1,6 +1,7 @@
-// Chromium prints the app's HTML here, as the web view of expo-print does on a device.
+// Chromium prints the app's HTML here, as the web view of expo-print does on Android.
 import { expect } from '@playwright/test';
 import times from 'lodash/times.js';
+import { addPageRule } from '../../lib/export/pageMargins.js';
 import { test } from '../support/browser.js';
 import { exportPdf } from '../support/exports.js';
 import { buildCase, buildChecklistItem, buildNote } from '../support/records.js';
@@ -10,7 +11,7 @@ async function exportWithChromium(page, records, options) {
   const { services, repository } = await seedRepository(records);
   const printing = {
     async printHtml(html) {
-      await page.setContent(html);
+      await page.setContent(addPageRule(html));
       return services.files.writeLibraryCacheFile(await page.pdf());
     },
   };

@@ -1,4 +1,5 @@
 import { printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 import { PAGE_MARGINS } from '../../lib/export/pageMargins.js';
 import { printing } from '../../services/printing.js';
 
@@ -6,16 +7,30 @@ jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/Print/1.pdf', numberOfPages: 1 })),
 }));
 
+const HTML = '<html><head></head><body>Summary</body></html>';
+
 test('printing returns the URI of the PDF', async () => {
-  expect(await printing.printHtml('<p>Summary</p>')).toBe('file:///cache/Print/1.pdf');
+  expect(await printing.printHtml(HTML)).toBe('file:///cache/Print/1.pdf');
 });
 
-test('printing sets the margins for iOS and the text zoom for Android', async () => {
-  await printing.printHtml('<p>Summary</p>');
+if (Platform.OS === 'ios') {
+  test('the margins are set only by the native option', async () => {
+    await printing.printHtml(HTML);
 
-  expect(printToFileAsync).toHaveBeenLastCalledWith({
-    html: '<p>Summary</p>',
-    margins: PAGE_MARGINS,
-    textZoom: 100,
+    expect(printToFileAsync).toHaveBeenLastCalledWith({ html: HTML, margins: PAGE_MARGINS });
   });
-});
+}
+
+if (Platform.OS === 'android') {
+  test('the margins are set by an @page rule', async () => {
+    await printing.printHtml(HTML);
+
+    expect(printToFileAsync.mock.lastCall[0].html).toMatch(/@page {.*margin: 48pt 54pt 60pt 54pt/);
+  });
+
+  test('the system font size does not scale the text', async () => {
+    await printing.printHtml(HTML);
+
+    expect(printToFileAsync.mock.lastCall[0].textZoom).toBe(100);
+  });
+}
