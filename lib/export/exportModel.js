@@ -6,18 +6,23 @@ import { splitDateTime } from '../dates/calendarDates.js';
 import { formatCalendarDate } from '../dates/dateText.js';
 import { maskText } from '../identifiers/masking.js';
 import { getMaskOptions } from '../identifiers/maskOptions.js';
+import { listRecords } from '../storage/selectors.js';
 import { joinDetails } from '../text/joinDetails.js';
 import { getSubjectName } from './exportSubjects.js';
 import { listCaseBlocks, listProfileBlocks } from './subjectBlocks.js';
 
-/** Sets the `status` by which a reader finds each attachment in the page footers. */
+/**
+ * Sets the `status` by which a reader finds each attachment in the page footers. A document that
+ * has several rows has one number.
+ */
 function numberAttachments(blocks, t) {
-  let number = 0;
+  const numberByDocumentId = new Map();
   return blocks.map((block) => {
     if (block.attachment === undefined) {
       return block;
     }
-    number += 1;
+    const number = numberByDocumentId.get(block.attachment.id) ?? numberByDocumentId.size + 1;
+    numberByDocumentId.set(block.attachment.id, number);
     return { ...block, status: t('export.rows.attachment', { number }) };
   });
 }
@@ -32,6 +37,9 @@ function maskModel({ title, blocks }, maskOptions) {
 export function createExportModel(state, { subject, options, currentDateTime, t }) {
   const { collection, record } = subject;
   const today = splitDateTime(currentDateTime).date;
+  const documentById = new Map(
+    listRecords(state.documents).map((documentRecord) => [documentRecord.id, documentRecord]),
+  );
   const listSubjectBlocks = collection === 'cases' ? listCaseBlocks : listProfileBlocks;
   const introduction = joinDetails([
     t('export.prepared', { date: formatCalendarDate(today) }),
@@ -39,7 +47,7 @@ export function createExportModel(state, { subject, options, currentDateTime, t 
   ]);
   const blocks = [
     { type: 'caption', text: introduction },
-    ...listSubjectBlocks(state, record, { options, currentDateTime, today, t }),
+    ...listSubjectBlocks(state, record, { options, documentById, currentDateTime, today, t }),
     { type: 'caption', text: t('export.disclaimer') },
   ];
   const model = {

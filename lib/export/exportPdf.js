@@ -1,3 +1,4 @@
+import uniqBy from 'lodash/uniqBy.js';
 import pTimeout from 'p-timeout';
 import { toPdfFileName } from '../documents/fileNames.js';
 import { loadPdf } from '../documents/pdfParsing.js';
@@ -19,7 +20,10 @@ async function printSummary({ files, printing }, model) {
 }
 
 async function createPdfBytes(services, model, t) {
-  const attachmentRows = model.blocks.filter((block) => block.attachment !== undefined);
+  const attachmentRows = uniqBy(
+    model.blocks.filter((block) => block.attachment !== undefined),
+    (row) => row.attachment.id,
+  );
   assertAttachmentSize(attachmentRows);
 
   const pdf = await printSummary(services, model);

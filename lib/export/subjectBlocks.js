@@ -1,3 +1,4 @@
+import union from 'lodash/union.js';
 import { sortCases } from '../cases/caseLists.js';
 import { findForm } from '../cases/forms.js';
 import { formatCalendarDate } from '../dates/dateText.js';
@@ -42,8 +43,17 @@ function listBeneficiaryFields(state, { profileId }, options) {
   return [['cases.fields.profile', profile.name], ...listIdentityFields(profile, options)];
 }
 
+/** Includes each document to which a milestone or checklist item links, such as a passport. */
+function listCaseDocuments(state, caseId, documentById) {
+  const linkedDocuments = ['milestones', 'checklistItems']
+    .flatMap((collection) => selectRecords(state, collection, caseId))
+    .map((record) => documentById.get(record.documentId))
+    .filter(Boolean);
+  return union(selectRecords(state, 'documents', caseId), linkedDocuments);
+}
+
 export function listCaseBlocks(state, caseRecord, context) {
-  const { t, options } = context;
+  const { t, options, documentById } = context;
   const { formType, receiptNumber, referenceNumber, filedDate, priorityDate } = caseRecord;
   const fields = [
     ['cases.fields.status', t(`cases.statuses.${caseRecord.status}`)],
@@ -56,7 +66,10 @@ export function listCaseBlocks(state, caseRecord, context) {
     ['cases.fields.priorityDate', priorityDate && formatCalendarDate(priorityDate)],
     ...listBeneficiaryFields(state, caseRecord, options),
   ];
-  const listOwnRecords = (collection) => selectRecords(state, collection, caseRecord.id);
+  const listOwnRecords = (collection) =>
+    collection === 'documents'
+      ? listCaseDocuments(state, caseRecord.id, documentById)
+      : selectRecords(state, collection, caseRecord.id);
 
   return [
     {

@@ -71,6 +71,28 @@ test('a profile export has the documents and cases of that profile only', async 
   assert.deepEqual(listTexts(model, 'row'), ['Passport']);
 });
 
+for (const [collection, buildRecord] of [
+  ['milestones', buildMilestone],
+  ['checklistItems', buildChecklistItem],
+]) {
+  test(`a case export lists only the profile documents to which its ${collection} link`, async () => {
+    const owner = { caseId: null, profileId: 'profile-1' };
+    const records = {
+      profiles: [buildProfile()],
+      cases: [buildCase({ profileId: 'profile-1' })],
+      documents: [
+        buildDocument({ ...owner, name: 'Passport' }),
+        buildDocument({ ...owner, id: 'document-2', filePath: 'documents/file-2.pdf' }),
+      ],
+      [collection]: [buildRecord({ documentId: 'document-1' })],
+    };
+
+    const model = await seedModel(records, { collections: ['documents'] });
+
+    assert.deepEqual(listTexts(model, 'row'), ['Passport']);
+  });
+}
+
 test('a repeating reminder shows its next open occurrence', async () => {
   const fireAt = '2026-12-10T09:00';
   const reminder = buildReminder({ fireAt, repeat: 'monthly', completedThrough: fireAt });

@@ -5,7 +5,12 @@ import times from 'lodash/times.js';
 import { getDocumentProxy, getResolvedPDFJS } from 'unpdf';
 import { MAX_DOCUMENT_BYTES } from '../../../lib/documents/documentSize.js';
 import { exportPdf } from '../../support/exports.js';
-import { buildCase, buildDocument } from '../../support/records.js';
+import {
+  buildCase,
+  buildChecklistItem,
+  buildDocument,
+  buildProfile,
+} from '../../support/records.js';
 import { seedRepository } from '../../support/repository.js';
 import { buildScan } from '../../support/scans.js';
 
@@ -52,6 +57,21 @@ test('an unmasked export attaches each page of a scan, with the footer', async (
 
   assert.match(pageTexts[1], /not legal advice\. Attachment 1 · Page 2 of 3$/);
   assert.match(pageTexts[2], /not legal advice\. Attachment 1 · Page 3 of 3$/);
+});
+
+test('a document listed under a profile and under its case is attached once', async () => {
+  const scan = { ...buildScan(1), caseId: null, profileId: 'profile-1' };
+  const seeded = await seedRepository({
+    profiles: [buildProfile()],
+    cases: [buildCase({ profileId: 'profile-1' })],
+    documents: [scan],
+    checklistItems: [buildChecklistItem({ documentId: scan.id })],
+  });
+
+  const { pageTexts } = await exportPdf(seeded, { ...UNMASKED, subjectId: 'profile-1' });
+
+  const labelsByPage = pageTexts.map((pageText) => pageText.match(/Attachment \d/g));
+  assert.deepEqual(labelsByPage, [['Attachment 1', 'Attachment 1'], ['Attachment 1']]);
 });
 
 test('an unmasked export can omit its attachments', async () => {
