@@ -25,6 +25,7 @@ export function PremiumSettings() {
           icon="refresh-cw"
           title={t('premium.restore')}
           subtitle={t(isBusy ? 'premium.settings.restoring' : 'premium.settings.restoreHint')}
+          trailingIcon={null}
           onPress={startRestore}
         />
       </ListGroup>

@@ -3,17 +3,31 @@ import { useProduct } from '../../hooks/premium/useProduct.js';
 import { usePurchase } from '../../hooks/premium/usePurchase.js';
 import { Banner } from '../ui/Banner.js';
 import { Button } from '../ui/Button.js';
-import { Column, layoutStyles } from '../ui/Layout.js';
+import { ScrollScreen } from '../ui/ScrollScreen.js';
+import { StackHeader } from '../ui/StackHeader.js';
 import { Text } from '../ui/Text.js';
+import { PremiumBenefits } from './PremiumBenefits.js';
 
-export function PurchaseOffer() {
+/** The Purchase screen of the free tier. */
+export function PurchaseOffer({ reason }) {
   const { t } = useTranslation();
   const { isLoading, product, reloadProduct } = useProduct();
   const { isBusy, startPurchase, startRestore } = usePurchase();
   const isStoreUnavailable = !isLoading && product === null;
 
   return (
-    <Column gap="md">
+    <ScrollScreen
+      header={<StackHeader title={t('premium.title')} />}
+      footer={
+        <Button
+          title={t('premium.buy')}
+          isDisabled={isStoreUnavailable}
+          isBusy={isLoading || isBusy}
+          onPress={startPurchase}
+        />
+      }
+    >
+      {reason && <Banner message={reason} />}
       {isStoreUnavailable && (
         <Banner
           tone="warning"
@@ -24,22 +38,18 @@ export function PurchaseOffer() {
         />
       )}
       {product && (
-        <Text variant="section" style={layoutStyles.centeredText}>
-          {t('premium.price', { priceText: product.priceText })}
-        </Text>
+        <Text variant="title">{t('premium.price', { priceText: product.priceText })}</Text>
       )}
-      <Button
-        title={t('premium.buy')}
-        isDisabled={isStoreUnavailable}
-        isBusy={isLoading || isBusy}
-        onPress={startPurchase}
-      />
+      <PremiumBenefits />
+      <Text variant="secondary" tone="muted">
+        {t('premium.alwaysFree')}
+      </Text>
       <Button
         variant="secondary"
         title={t('premium.restore')}
         isDisabled={isBusy}
         onPress={startRestore}
       />
-    </Column>
+    </ScrollScreen>
   );
 }

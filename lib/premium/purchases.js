@@ -12,8 +12,8 @@ async function storePurchase(services, purchaseRef) {
   }
 }
 
-function throwStoreError(cause) {
-  throw new UserFacingError('The billing call failed', {
+function throwBillingError(cause) {
+  throw new UserFacingError('billing.buy or billing.restore rejected', {
     messageKey: 'premium.outcomes.failed',
     cause,
   });
@@ -21,7 +21,7 @@ function throwStoreError(cause) {
 
 /** Returns `purchased`, `cancelled`, `failed` or `pending`. */
 export async function buyPremium(services) {
-  const { status, purchaseRef } = await services.billing.buy().catch(throwStoreError);
+  const { status, purchaseRef } = await services.billing.buy().catch(throwBillingError);
   if (status === 'purchased') {
     await storePurchase(services, purchaseRef);
   }
@@ -30,7 +30,7 @@ export async function buyPremium(services) {
 
 /** Returns `purchased`, or `notOwned` when the store account has no purchase. */
 export async function restorePremium(services) {
-  const purchase = await services.billing.restore().catch(throwStoreError);
+  const purchase = await services.billing.restore().catch(throwBillingError);
   if (purchase === null) {
     return 'notOwned';
   }

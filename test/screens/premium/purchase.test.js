@@ -20,7 +20,7 @@ test('acceptance check 5: adding a third case on the free tier opens the Purchas
   expect(screen.getByRole('heading', { name: 'Casefold Premium' })).toBeOnTheScreen();
 });
 
-test('a deep link does not get past the case limit', async () => {
+test('a deep link does not bypass the case limit', async () => {
   await renderApp({ url: '/cases/new', records: { cases: TWO_CASES } });
 
   expect(screen.getByRole('heading', { name: 'Casefold Premium' })).toBeOnTheScreen();
@@ -85,6 +85,25 @@ test('without a billing adapter the store is unavailable', async () => {
   await renderPurchaseScreen(unavailableBilling);
 
   expect(screen.getByText('The store is not available')).toBeOnTheScreen();
+});
+
+test('Try again shows the price once the store is available', async () => {
+  const billing = createFakeBilling();
+  jest.spyOn(billing, 'getProduct').mockResolvedValueOnce(null);
+  await renderPurchaseScreen(billing);
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('$9.99, paid once')).toBeOnTheScreen();
+});
+
+test('a purchase whose entitlement cannot be stored points to Restore', async () => {
+  const { secureStorage } = await renderPurchaseScreen(createFakeBilling());
+  jest.spyOn(secureStorage, 'setItem').mockRejectedValue(new Error('The keychain is unavailable'));
+
+  await pressButton('Buy premium');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/went through.*Tap Restore purchase/);
 });
 
 test('a case above the free limit stays editable', async () => {
