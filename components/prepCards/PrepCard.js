@@ -31,7 +31,7 @@ export const PrepCard = memo(function PrepCard({ card }) {
   const { t } = useTranslation();
   const router = useRouter();
   const commit = useCommit();
-  const runOnce = useDoubleTapGuard();
+  const runThrottledTask = useDoubleTapGuard();
   const [isRevealed, setIsRevealed] = useState(false);
   const { id, caseId, question, answer, practisedCount } = card;
 
@@ -68,7 +68,7 @@ export const PrepCard = memo(function PrepCard({ card }) {
           card={card}
           icon="check"
           title={t('prepCards.markPractised')}
-          onPress={() => runOnce(() => commit(incrementPractisedCount, { id, caseId }))}
+          onPress={() => runThrottledTask(() => commit(incrementPractisedCount, { id, caseId }))}
         />
       </Row>
     </Card>
