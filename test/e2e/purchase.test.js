@@ -1,10 +1,9 @@
 import { expect } from '@playwright/test';
-import { test } from '../support/browser.js';
+import { acceptDisclaimer, test } from '../support/browser.js';
 
 test('on a small screen, the error of a failed purchase does not cover Buy', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await page.goto('/premium?purchase=failed');
-  await page.getByRole('button', { name: 'I understand' }).click();
+  await acceptDisclaimer(page, '/premium?purchase=failed');
   const buyButton = page.getByRole('button', { name: 'Buy premium' });
 
   await buyButton.click();
