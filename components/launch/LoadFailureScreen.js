@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { RecoveryScreen } from '../recovery/RecoveryScreen.js';
+import { ReinstallSection } from '../recovery/ReinstallSection.js';
 import { EmptyView } from '../ui/EmptyView.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';
 
@@ -16,6 +17,7 @@ export function LoadFailureScreen({ loadStatus }) {
         title={t(`storage.loadFailure.${loadStatus}.title`)}
         message={t(`storage.loadFailure.${loadStatus}.message`)}
       />
+      {loadStatus === 'readFailed' && <ReinstallSection />}
     </ScrollScreen>
   );
 }

@@ -4,10 +4,11 @@ import { Button } from '../ui/Button.js';
 import { EmptyView } from '../ui/EmptyView.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';
 import { RecoveryReportScreen } from './RecoveryReportScreen.js';
+import { ReinstallSection } from './ReinstallSection.js';
 
 export function RecoveryScreen() {
   const { t } = useTranslation();
-  const { report, startRecovery, isRecovering, openRecords, isOpening } = useRecovery();
+  const { report, hasFailed, startRecovery, isRecovering, openRecords, isOpening } = useRecovery();
 
   if (report) {
     return <RecoveryReportScreen report={report} isOpening={isOpening} onContinue={openRecords} />;
@@ -24,6 +25,7 @@ export function RecoveryScreen() {
         title={t('storage.recovery.title')}
         message={t('storage.recovery.message')}
       />
+      {hasFailed && <ReinstallSection />}
     </ScrollScreen>
   );
 }

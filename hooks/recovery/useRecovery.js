@@ -11,10 +11,14 @@ export function useRecovery() {
   const services = useServices();
   const repository = useRepository();
   const [report, setReport] = useState(null);
-  const [startRecovery, isRecovering] = useAsyncAction(async () =>
-    setReport(await recoverRecords(repository, services, t)),
+  const [hasFailed, setHasFailed] = useState(false);
+  const [startRecovery, isRecovering] = useAsyncAction(() =>
+    recoverRecords(repository, services, t).then(setReport, (error) => {
+      setHasFailed(true);
+      throw error;
+    }),
   );
   const [openRecords, isOpening] = useAsyncAction(() => finishRecovery(repository, services));
 
-  return { report, startRecovery, isRecovering, openRecords, isOpening };
+  return { report, hasFailed, startRecovery, isRecovering, openRecords, isOpening };
 }

@@ -86,3 +86,18 @@ test('recovery on a full disk shows the cause and can be retried', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Recovery finished' })).toBeOnTheScreen();
 });
+
+test('a damaged store does not suggest reinstalling before recovery is tried', async () => {
+  await launchDamagedApp({ damagedKey: 'cases:case-1' });
+
+  expect(screen.queryByText(/install it again/)).toBeNull();
+});
+
+test('a failed recovery explains how to restore a backup after reinstalling', async () => {
+  const services = await launchDamagedApp({ damagedKey: 'cases:case-1' });
+  services.keyValueStorage.setDiskFull(true);
+
+  await pressButton('Recover my records');
+
+  expect(await screen.findByText(/install it again/)).toBeOnTheScreen();
+});

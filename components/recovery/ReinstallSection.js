@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { ShowCodeRow } from '../backup/ShowCodeRow.js';
+import { ListGroup } from '../ui/ListGroup.js';
+import { Section } from '../ui/Section.js';
+import { Text } from '../ui/Text.js';
+
+/** For a store that a restore cannot write to. An uninstall can delete the recovery code. */
+export function ReinstallSection() {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('storage.reinstall.title')}>
+      <Text tone="muted">{t('storage.reinstall.message')}</Text>
+      <ListGroup>
+        <ShowCodeRow />
+      </ListGroup>
+    </Section>
+  );
+}
