@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { formatRecordCount } from '../../lib/backup/backupText.js';
 import { ListGroup } from '../ui/ListGroup.js';
 import { ListRow } from '../ui/ListRow.js';
 import { Section } from '../ui/Section.js';
@@ -33,7 +34,7 @@ export function RecoveredCounts({ countsByCollection }) {
               key={collection}
               accessible
               icon={icon}
-              title={t(`storage.report.counts.${collection}`, { count: recordCount })}
+              title={formatRecordCount(collection, recordCount, t)}
               subtitle={
                 snapshotRecordCount > 0 &&
                 t('storage.report.snapshotCount', { number: snapshotRecordCount })

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { toLocalDateTime } from '../../lib/dates/calendarDates.js';
-import { formatLocalDateTime } from '../../lib/dates/dateText.js';
+import { formatTimestamp } from '../../lib/backup/backupText.js';
 import { SPACE } from '../../lib/design/metrics.js';
 import { Banner } from '../ui/Banner.js';
 import { Button } from '../ui/Button.js';
@@ -13,8 +12,7 @@ import { RecoveredCounts } from './RecoveredCounts.js';
 function OutcomeBanner({ outcome, snapshotCreatedAt }) {
   const { t } = useTranslation();
   const isComplete = outcome === 'complete';
-  const dateTime =
-    snapshotCreatedAt && formatLocalDateTime(toLocalDateTime(new Date(snapshotCreatedAt)));
+  const dateTime = snapshotCreatedAt && formatTimestamp(snapshotCreatedAt);
 
   return (
     <Banner

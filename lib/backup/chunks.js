@@ -44,7 +44,7 @@ function createCursor({ header, key, signal, onProgress }) {
     getOffset: () => offset,
     getCipherOptions: () => ({ key, additionalData: createAdditionalData(header, chunkIndex) }),
 
-    advanceBy(sealedLength) {
+    completeChunk(sealedLength) {
       chunkIndex += 1;
       offset += sealedLength;
       onProgress?.(offset / header.totalBytes);
@@ -64,7 +64,7 @@ export function createChunkWriter({ crypto, files }, options) {
     await files
       .appendToTemporaryFile(options.uri, sealedBytes)
       .catch(rethrowAs('writeFailed', `Failed to write at offset=${cursor.getOffset()}`));
-    cursor.advanceBy(sealedBytes.length);
+    cursor.completeChunk(sealedBytes.length);
   };
 }
 
@@ -79,7 +79,7 @@ export function createChunkReader({ crypto, files }, options) {
     const plaintext = await crypto
       .decryptBytes(sealedBytes, cursor.getCipherOptions())
       .catch(rethrowAs('altered', `Chunk at offset=${offset} failed authentication`));
-    cursor.advanceBy(sealedBytes.length);
+    cursor.completeChunk(sealedBytes.length);
     return plaintext;
   };
 }

@@ -30,8 +30,9 @@ async function deleteRemainingData({ files, secureStorage }, { flushJournal }) {
 }
 
 /**
- * Deletes every record, stored file, snapshot, temporary file and secure key. Snapshots go before
- * the records, so that none outlives them. The app lock goes after them, so that it covers them.
+ * Deletes every record, stored file, snapshot, temporary file and secure key. The order is snapshots,
+ * records, secure keys: an interruption then leaves no snapshot of deleted records, and no records
+ * without their app lock.
  */
 export function deleteAllData(repository, services) {
   const { files } = services;

@@ -8,7 +8,7 @@ import { startSnapshots } from './snapshots.js';
 const SHARED_COPY_LIFETIME_MS = millisecondsInHour;
 
 /**
- * Loads the records and, if that succeeds, keeps the stored files in step with them for the life of
+ * Loads the records and, if that succeeds, starts file cleanup and snapshots for the lifetime of
  * the process. Only a completed recovery may call it a second time.
  */
 export async function launchRepository(repository, services) {
@@ -26,7 +26,7 @@ export async function launchRepository(repository, services) {
   await repository
     .runExclusiveTask(() => deleteOrphanedFiles(files, repository))
     .catch(logger.logError);
-  // The photo of an interrupted capture is in a library's cache, so recovery comes first.
+  // The photo of an interrupted capture is in a library's cache, so it is imported first.
   await recoverInterruptedCapture(services, repository).catch(logger.logError);
   await files.deleteLibraryCaches().catch(logger.logError);
   await deleteExpiredCopies();

@@ -1,4 +1,4 @@
-// A snapshot is a copy of the whole state in the app's files, which outlive a damaged AsyncStorage.
+// A snapshot is a copy of the whole state in the app's files, which are independent of AsyncStorage.
 import isEqual from 'lodash/isEqual.js';
 import orderBy from 'lodash/orderBy.js';
 import * as v from 'valibot';
