@@ -17,7 +17,7 @@ export function DocumentMenu({ documentRecord }) {
     useDocumentActions(documentRecord);
   const [openModal, setOpenModal] = useState(null);
   const closeModal = () => setOpenModal(null);
-  const { mime, caseId, isArchived } = documentRecord;
+  const { mime, type, caseId, isArchived } = documentRecord;
 
   const actions = [
     { icon: 'edit-2', title: t('documents.actions.editDetails'), onPress: editDetails },
@@ -26,7 +26,7 @@ export function DocumentMenu({ documentRecord }) {
       title: t('documents.actions.editPages'),
       onPress: editPages,
     },
-    caseId && {
+    (caseId || type === 'notice') && {
       icon: 'calendar',
       title: t('documents.actions.addDate'),
       onPress: () => setOpenModal('addDate'),
@@ -45,7 +45,7 @@ export function DocumentMenu({ documentRecord }) {
     },
   ].filter(Boolean);
 
-  function openMilestoneForm(route) {
+  function openDateForm(route) {
     closeModal();
     router.navigate(route);
   }
@@ -62,7 +62,7 @@ export function DocumentMenu({ documentRecord }) {
       )}
       {openModal === 'addDate' && (
         <Sheet title={t('documents.actions.addDate')} onClose={closeModal}>
-          <NoticeDateOptions documentRecord={documentRecord} onSelect={openMilestoneForm} />
+          <NoticeDateOptions documentRecord={documentRecord} onSelect={openDateForm} />
         </Sheet>
       )}
       {openModal === 'delete' && (

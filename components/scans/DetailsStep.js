@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useSaveDraft } from '../../hooks/scans/useSaveDraft.js';
 import { useToast } from '../../hooks/useToast.js';
 import { formatPageCount } from '../../lib/documents/pageCount.js';
+import { selectPreviousDocument } from '../../lib/documents/previousDocument.js';
 import { getRecordRoute } from '../../lib/navigation/recordRoutes.js';
-import { shouldOfferMilestone } from '../../lib/scans/scanDrafts.js';
+import { shouldOfferDate } from '../../lib/scans/scanDrafts.js';
 import { joinDetails } from '../../lib/text/joinDetails.js';
 import { useOverlayStore } from '../../providers/OverlayProvider.js';
+import { useRepository } from '../../providers/RecordsProvider.js';
 import { DocumentFields } from '../documents/DocumentFields.js';
 import { SubmitButton } from '../forms/SubmitButton.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';
@@ -20,6 +22,7 @@ export function DetailsStep({ draft, form }) {
   const router = useRouter();
   const showToast = useToast();
   const overlayStore = useOverlayStore();
+  const { store } = useRepository();
   const saveAsDocument = useSaveDraft(draft);
   const pageCount = draft.pdf ? draft.pdf.pageCount : draft.pages.length;
   const subtitle = joinDetails([draft.pdf && t('documents.pdf'), formatPageCount(pageCount, t)]);
@@ -28,7 +31,10 @@ export function DetailsStep({ draft, form }) {
     const isSaved = await saveAsDocument(details);
     // A warning that alerts are off matters more than the confirmation.
     const hasWarning = WARNING_TONES.includes(overlayStore.getState().toast?.tone);
-    if (isSaved && !hasWarning && !shouldOfferMilestone(draft, details)) {
+    const hasNextStep =
+      shouldOfferDate(draft, details) ||
+      selectPreviousDocument(store.getState(), details) !== undefined;
+    if (isSaved && !hasWarning && !hasNextStep) {
       const openDocument = () => router.navigate(getRecordRoute('documents', draft));
       showToast({
         message: t('documents.saved.message'),

@@ -27,7 +27,13 @@ export function NoticeSavedScreen({ documentRecord }) {
         />
       </ListGroup>
       <Section title={t('documents.noticeDates.question')}>
-        <Text tone="muted">{t('documents.noticeDates.message')}</Text>
+        <Text tone="muted">
+          {t(
+            documentRecord.caseId
+              ? 'documents.noticeDates.message'
+              : 'documents.noticeDates.noCaseMessage',
+          )}
+        </Text>
         <NoticeDateOptions
           documentRecord={documentRecord}
           onSelect={(route) => router.replace(route)}

@@ -43,7 +43,7 @@ export function selectReviewableDraft(state, id) {
   return listScanDrafts(state).find((draft) => draft.id === id && !isDraftEmpty(draft));
 }
 
-/** A milestone needs a case, and a draft for a checklist item returns straight to its checklist. */
-export function shouldOfferMilestone(draft, { type, caseId }) {
-  return type === 'notice' && caseId !== null && draft.checklistItemId === null;
+/** A draft for a checklist item returns directly to its checklist. */
+export function shouldOfferDate(draft, { type }) {
+  return type === 'notice' && draft.checklistItemId === null;
 }

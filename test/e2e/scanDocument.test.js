@@ -4,7 +4,6 @@ import {
   acceptDisclaimer,
   chooseFiles,
   clickButton,
-  fillTextField,
   getVisibleText,
   test,
 } from '../support/browser.js';
@@ -43,7 +42,7 @@ async function startScan(page, sourceName, files) {
 
 async function saveAndReadSharedPages(page) {
   await clickButton(page, 'Continue');
-  await fillTextField(page, 'Name', 'Notice');
+  await page.getByRole('radio', { name: 'Passport' }).click();
   await clickButton(page, 'Save');
   await clickButton(page, 'View');
   const [download] = await Promise.all([page.waitForEvent('download'), clickButton(page, 'Share')]);

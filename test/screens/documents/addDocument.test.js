@@ -203,6 +203,18 @@ test('a saved notice offers a milestone that links to it', async () => {
   expect(screen).toHaveSearchParams({ caseId: 'case-1', type: 'appointment', documentId: id });
 });
 
+test('a notice saved without a case offers a reminder', async () => {
+  const { pickers } = await renderApp({ url: '/documents' });
+  pickers.queueSelection([{ name: 'Biometrics notice.pdf', bytes: await createPdfBytes() }]);
+  await pressButton('Add document');
+  await pressButton('File');
+  await pressButton('Save');
+
+  await pressButton('Add reminder');
+
+  expect(screen).toHavePathname('/reminders/new');
+});
+
 test('declining the milestone returns to a list that shows the notice', async () => {
   await scanAndOpenDetails();
   await pressControl('radio', 'Receipt notice');

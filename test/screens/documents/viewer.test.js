@@ -178,6 +178,16 @@ test('an expired card can be archived from the viewer', async () => {
   expect(screen.queryByText('Expired')).toBeNull();
 });
 
+test('the menu of a notice without a case offers a reminder', async () => {
+  await openViewer(buildDocument({ caseId: null }));
+  await pressButton('More actions');
+  await pressButton('Add a date');
+
+  await pressButton('Add reminder');
+
+  expect(screen).toHavePathname('/reminders/new');
+});
+
 test('deleting a scan deletes its files', async () => {
   const { files } = await openViewer(buildScan(2));
   await pressButton('More actions');
