@@ -2,6 +2,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pickBackupFile, verifyBackup } from '../../lib/backup/openBackup.js';
 import { restoreBackup } from '../../lib/backup/restoreBackup.js';
+import { isActiveReminder } from '../../lib/reminders/notificationEvents.js';
+import { useNotificationScheduler } from '../../providers/NotificationsProvider.js';
 import { useRepository } from '../../providers/RecordsProvider.js';
 import { useServices } from '../../providers/ServicesContext.js';
 import { useToast } from '../useToast.js';
@@ -15,6 +17,7 @@ export function useRestore(onRestored) {
   const { t } = useTranslation();
   const services = useServices();
   const repository = useRepository();
+  const scheduler = useNotificationScheduler();
   const showToast = useToast();
   const task = useBackupTask();
   const [file, setFile] = useState(null);
@@ -50,6 +53,10 @@ export function useRestore(onRestored) {
       message: t(result.isCodeAdopted ? 'backup.restore.done' : 'backup.restore.doneWithoutCode'),
     });
     onRestored();
+    // A new device has not granted notification permission, so the commit scheduled nothing.
+    if (verification.manifest.records.reminders.some(isActiveReminder)) {
+      await scheduler.requestPermission();
+    }
   }
 
   return {

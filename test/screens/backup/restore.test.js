@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { createBackupBytes, OTHER_RECOVERY_CODE, RECOVERY_CODE } from '../../support/backups.js';
-import { buildCase, buildDocument } from '../../support/records.js';
+import { listScheduledTimes } from '../../support/notifications.js';
+import { buildCase, buildDocument, buildReminder } from '../../support/records.js';
 import { renderApp } from '../../support/renderApp.js';
 import { readStoredRecords } from '../../support/repository.js';
 import { enterText, pressButton } from '../../support/userActions.js';
@@ -69,6 +70,24 @@ test('the free tier restores more than 2 cases', async () => {
   await pressButton('Restore');
 
   expect(readCaseTitles(services)).toEqual(['a', 'b', 'c']);
+});
+
+test('a device that has never asked for notification permission schedules the restored reminders', async () => {
+  const reminders = [buildReminder({ caseId: null, fireAt: '2027-02-01T09:00' })];
+  const services = await chooseBackup({ backupRecords: { reminders } });
+  await submitCode();
+  await pressButton('Restore');
+
+  expect(listScheduledTimes(services)).toEqual(['2027-02-01T09:00']);
+});
+
+test('a backup without reminders asks for no notification permission', async () => {
+  const { notifications } = await chooseBackup();
+  const requestPermission = jest.spyOn(notifications, 'requestPermission');
+  await submitCode();
+  await pressButton('Restore');
+
+  expect(requestPermission).not.toHaveBeenCalled();
 });
 
 test('a wrong code is named and stays in the field', async () => {
