@@ -6,17 +6,30 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
+const ANDROID_9_API_LEVEL = 28;
+
 function listPhotos(result) {
   return (result?.assets ?? []).map(({ uri }) => ({ uri, name: null }));
+}
+
+async function requestStoragePermission() {
+  const writeOnly = true;
+  const { granted } = await requestMediaLibraryPermissionsAsync(writeOnly);
+  return granted;
 }
 
 export const pickers = {
   /** Prompts if the system still allows it, and returns whether the camera can be used. */
   async requestCameraPermission() {
     const { granted } = await requestCameraPermissionsAsync();
+    // Up to Android 9, `launchCameraAsync` also rejects without the storage permission.
+    if (granted && Platform.OS === 'android' && Platform.Version <= ANDROID_9_API_LEVEL) {
+      return requestStoragePermission();
+    }
     return granted;
   },
 

@@ -4,6 +4,7 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { pickers } from '../../services/pickers.js';
@@ -14,6 +15,7 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
 }));
 
 const URI = 'file:///cache/picked';
@@ -23,6 +25,24 @@ test('a denied camera permission is false', async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: false, status: 'denied' });
 
   expect(await pickers.requestCameraPermission()).toBe(false);
+});
+
+function denyOnlyStoragePermission(apiLevel) {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+}
+
+test('on Android 9, a denied storage permission counts as a denied camera', async () => {
+  denyOnlyStoragePermission(28);
+
+  expect(await pickers.requestCameraPermission()).toBe(Platform.OS !== 'android');
+});
+
+test('from Android 10, the camera needs no storage permission', async () => {
+  denyOnlyStoragePermission(29);
+
+  expect(await pickers.requestCameraPermission()).toBe(true);
 });
 
 test('a canceled camera returns no files', async () => {
