@@ -15,7 +15,7 @@ export function DocumentThumbnail({ documentRecord, style, children }) {
       <Icon name="file-text" size="large" tone="accent" />
       {children}
       {thumbnailPath && (
-        <StoredImage path={thumbnailPath} contentPosition="top" style={StyleSheet.absoluteFill} />
+        <StoredImage path={thumbnailPath} contentFit="contain" style={StyleSheet.absoluteFill} />
       )}
     </View>
   );
