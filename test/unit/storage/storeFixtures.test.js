@@ -1,5 +1,5 @@
 // A fixture is a store as a released version wrote it, with a pending journal. Its `snapshot` holds
-// the state that the store must open to. See "Changing a schema" in docs/storage.md.
+// the state that the store must open to. See "Fixtures" in docs/storage.md.
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
