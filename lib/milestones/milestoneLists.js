@@ -19,7 +19,7 @@ export function listPlannedMilestones(milestones, type) {
 }
 
 /** An undated done milestone follows the dated one that precedes it in `order`. */
-function sortDoneMilestones(milestones) {
+function sortPastMilestones(milestones) {
   const sortDateByMilestone = new Map();
   let sortDate = '';
   for (const milestone of sortBy(milestones, 'order')) {
@@ -44,27 +44,29 @@ function countElapsedDays(milestones) {
   );
 }
 
+/** A step is never overdue, so one whose date has passed is no longer ahead, even if planned. */
+function isPastMilestone({ type, state, date }, today) {
+  return state === 'done' || (type === 'step' && date !== null && date < today);
+}
+
 /**
- * Returns `{ milestone, elapsedDays, isNext }` for the done milestones, then for the planned ones.
+ * Returns `{ milestone, elapsedDays, isNext }` for the past milestones, then for the remaining ones.
  * `elapsedDays` counts from the previous dated done milestone, and is null without both dates.
  */
 export function listTimelineRows(milestones, today) {
-  const done = sortDoneMilestones(milestones.filter(({ state }) => state === 'done'));
-  const planned = sortMilestones(milestones.filter(({ state }) => state === 'planned'));
-  const elapsedDaysByMilestone = countElapsedDays(done);
-  const nextMilestone = planned.find(({ date }) => date === null || date >= today);
-  return [
-    ...done.map((milestone) => ({
-      milestone,
-      elapsedDays: elapsedDaysByMilestone.get(milestone) ?? null,
-      isNext: false,
-    })),
-    ...planned.map((milestone) => ({
-      milestone,
-      elapsedDays: null,
-      isNext: milestone === nextMilestone,
-    })),
-  ];
+  const past = sortPastMilestones(
+    milestones.filter((milestone) => isPastMilestone(milestone, today)),
+  );
+  const remaining = sortMilestones(
+    milestones.filter((milestone) => !isPastMilestone(milestone, today)),
+  );
+  const elapsedDaysByMilestone = countElapsedDays(past.filter(({ state }) => state === 'done'));
+  const nextMilestone = remaining.find(({ date }) => date === null || date >= today);
+  return [...past, ...remaining].map((milestone) => ({
+    milestone,
+    elapsedDays: elapsedDaysByMilestone.get(milestone) ?? null,
+    isNext: milestone === nextMilestone,
+  }));
 }
 
 /** Returns `rowCount` consecutive rows that include the next and, if it fits, the last done. */

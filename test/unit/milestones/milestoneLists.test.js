@@ -60,3 +60,14 @@ test('days are counted across an undated done milestone', () => {
 
   assert.equal(rows.at(-1).elapsedDays, 42);
 });
+
+test('a filing window that opened long ago precedes later done steps', () => {
+  const milestones = [
+    buildMilestone({ name: 'Filed', date: '2026-11-01', state: 'done' }),
+    buildMilestone({ name: 'Window opens', date: '2008-03-17' }),
+  ];
+
+  const rows = listTimelineRows(milestones, '2027-01-07');
+
+  assert.deepEqual(listNames(rows), ['Window opens', 'Filed']);
+});
