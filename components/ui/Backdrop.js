@@ -11,6 +11,7 @@ export function Backdrop({ onPress }) {
   return (
     <Pressable
       aria-hidden
+      accessible={false}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       onPress={handlePress}
     />

@@ -50,7 +50,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors.foreground[tone]} />}
       {!isBusy && icon && <Icon name={icon} tone={tone} />}
-      <Text variant="strong" tone={tone} style={styles.title}>
+      <Text variant="strong" tone={tone} style={[styles.title, icon && styles.titleAfterIcon]}>
         {title}
       </Text>
     </ThemedButton>
@@ -73,4 +73,5 @@ const useStyles = makeStyles(({ colors }) => ({
   link: { minHeight: MIN_TOUCH_SIZE, gap: SPACE.xs, paddingHorizontal: SPACE.sm },
   disabled: { backgroundColor: colors.fill, borderColor: colors.border },
   title: { flexShrink: 1, textAlign: 'center' },
+  titleAfterIcon: { textAlign: 'left' },
 }));

@@ -6,14 +6,14 @@ import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 /** `role` is `radio` in a group with one selection, and `checkbox` in a group with several. */
-export function Chip({ label, isSelected, role = 'radio', onPress }) {
+export function Chip({ label, isSelected, role = 'radio', numberOfLines, style, onPress }) {
   const styles = useStyles();
   return (
     <Touchable
       role={role}
       aria-label={label}
       aria-checked={isSelected}
-      style={styles.target}
+      style={[styles.target, style]}
       onPress={onPress}
     >
       <Row gap="xs" style={[styles.chip, isSelected && styles.selectedChip]}>
@@ -21,6 +21,7 @@ export function Chip({ label, isSelected, role = 'radio', onPress }) {
         <Text
           variant="secondaryStrong"
           tone={isSelected ? 'accent' : 'neutral'}
+          numberOfLines={numberOfLines}
           style={layoutStyles.shrink}
         >
           {label}

@@ -1,12 +1,17 @@
-import { View } from 'react-native';
-import { layoutStyles, Row } from './Layout.js';
+import { StyleSheet, View } from 'react-native';
+import { Row } from './Layout.js';
 import { Text } from './Text.js';
+import { useFontScale } from './useFontScale.js';
 
-/** A labelled read-only value. `children` are buttons that act on it. */
+// With less room than this, the buttons wrap below the value, so that an identifier is not split.
+const MIN_VALUE_WIDTH = 130;
+
+/** A labeled read-only value. `children` are buttons that act on it. */
 export function DetailRow({ label, value, children }) {
+  const fontScale = useFontScale();
   return (
-    <Row gap="xs">
-      <View accessible style={layoutStyles.fill}>
+    <Row wraps gap="xs" style={styles.row}>
+      <View accessible style={[styles.text, { flexBasis: MIN_VALUE_WIDTH * fontScale }]}>
         <Text variant="label" tone="muted">
           {label}
         </Text>
@@ -16,3 +21,8 @@ export function DetailRow({ label, value, children }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end' },
+  text: { flexGrow: 1, maxWidth: '100%' },
+});

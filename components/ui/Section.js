@@ -8,7 +8,7 @@ export function Section({ title, count = 0, action, children }) {
   return (
     <Column>
       <Row wraps style={styles.header}>
-        <Row style={layoutStyles.shrink}>
+        <Row style={styles.title}>
           <Text role="heading" variant="section" style={layoutStyles.shrink}>
             {title}
           </Text>
@@ -21,4 +21,7 @@ export function Section({ title, count = 0, action, children }) {
   );
 }
 
-const styles = StyleSheet.create({ header: { justifyContent: 'space-between', rowGap: 0 } });
+const styles = StyleSheet.create({
+  header: { justifyContent: 'flex-end', rowGap: 0 },
+  title: { flexGrow: 1, flexShrink: 1 },
+});

@@ -5,9 +5,10 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePageStyle } from '../../hooks/usePageStyle.js';
-import { CORNER_RADIUS, SPACE } from '../../lib/design/metrics.js';
+import { CORNER_RADIUS, MAX_HEADER_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
 import { Backdrop } from './Backdrop.js';
 import { layoutStyles, Row } from './Layout.js';
+import { MaxFontScaleContext } from './MaxFontScaleContext.js';
 import { ModalHeading } from './ModalHeading.js';
 import { ModalPortal } from './ModalPortal.js';
 import { RoundButton } from './RoundButton.js';
@@ -27,7 +28,12 @@ export function Sheet({ title, footer, onClose, children }) {
 
   return (
     <ModalPortal onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset, which the sheet already has as padding.
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.container}
+      >
         <Backdrop onPress={onClose} />
         <Animated.View
           role="dialog"
@@ -36,13 +42,15 @@ export function Sheet({ title, footer, onClose, children }) {
           style={[pageStyle, styles.sheet, insetStyle]}
         >
           <Row>
-            <ModalHeading style={layoutStyles.fill}>{title}</ModalHeading>
+            <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+              <ModalHeading style={layoutStyles.fill}>{title}</ModalHeading>
+            </MaxFontScaleContext>
             <RoundButton icon="x" label={t('common.close')} onPress={onClose} />
           </Row>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {footer}
+          <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>{footer}</MaxFontScaleContext>
         </Animated.View>
       </KeyboardAvoidingView>
     </ModalPortal>

@@ -2,25 +2,28 @@ import { StyleSheet, View } from 'react-native';
 import { usePageStyle } from '../../hooks/usePageStyle.js';
 import { MAX_HEADER_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
 import { layoutStyles, Row } from './Layout.js';
+import { MaxFontScaleContext } from './MaxFontScaleContext.js';
 import { Text } from './Text.js';
 
 /** The header of a tab. `children` are its round buttons. */
 export function TabHeader({ overline, title, children }) {
   const pageStyle = usePageStyle();
   return (
-    <Row style={[pageStyle, styles.header]}>
-      <View style={layoutStyles.fill}>
-        {overline && (
-          <Text variant="label" tone="muted" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-            {overline}
+    <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+      <Row style={[pageStyle, styles.header]}>
+        <View style={layoutStyles.fill}>
+          {overline && (
+            <Text variant="label" tone="muted">
+              {overline}
+            </Text>
+          )}
+          <Text role="heading" variant="title">
+            {title}
           </Text>
-        )}
-        <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-          {title}
-        </Text>
-      </View>
-      {children}
-    </Row>
+        </View>
+        {children}
+      </Row>
+    </MaxFontScaleContext>
   );
 }
 

@@ -5,19 +5,28 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { usePageStyle } from '../../hooks/usePageStyle.js';
-import { BORDER_WIDTH, CORNER_RADIUS, SPACE } from '../../lib/design/metrics.js';
+import {
+  BORDER_WIDTH,
+  CORNER_RADIUS,
+  MAX_HEADER_FONT_SCALE,
+  SPACE,
+  TAB_BAR_HEIGHT,
+} from '../../lib/design/metrics.js';
 import { useColors } from '../../providers/AppearanceProvider.js';
 import { useIsCovered } from '../../providers/AppLockProvider.js';
 import { useOverlayStore } from '../../providers/OverlayProvider.js';
 import { Button } from './Button.js';
 import { Row } from './Layout.js';
+import { MaxFontScaleContext } from './MaxFontScaleContext.js';
 import { RoundButton } from './RoundButton.js';
 import { Text } from './Text.js';
 
 const DISPLAY_DURATION_MS = 8000;
 
-// Clears the tab bar or a screen's footer.
-const BOTTOM_MARGIN = 84;
+/** Returns the margin that clears the tab bar or the footer of the focused screen. */
+function selectBottomMargin({ footerHeightsById }) {
+  return Math.max(TAB_BAR_HEIGHT, ...Object.values(footerHeightsById)) + SPACE.md;
+}
 
 export function Toast() {
   const { t } = useTranslation();
@@ -28,6 +37,7 @@ export function Toast() {
   const isCovered = useIsCovered();
   // A toast waits for the app to be unlocked, since a screen reader would announce it.
   const toast = useStore(store, (state) => (isCovered ? null : state.toast));
+  const bottomMargin = useStore(store, selectBottomMargin);
 
   useEffect(() => {
     if (toast === null) {
@@ -56,16 +66,19 @@ export function Toast() {
 
   return (
     <KeyboardStickyView
+      testID="toast"
       offset={{ opened: insets.bottom }}
-      style={[pageStyle, styles.container, { bottom: insets.bottom + BOTTOM_MARGIN }]}
+      style={[pageStyle, styles.container, { bottom: insets.bottom + bottomMargin }]}
     >
-      <Row gap="xs" style={[styles.toast, toneStyle]}>
-        <Text role="alert" variant="secondaryStrong" tone={tone} style={styles.message}>
-          {message}
-        </Text>
-        {action && <Button variant="link" title={action.title} onPress={runAction} />}
-        <RoundButton variant="plain" icon="x" label={t('common.dismiss')} onPress={closeToast} />
-      </Row>
+      <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+        <Row gap="xs" style={[styles.toast, toneStyle]}>
+          <Text role="alert" variant="secondaryStrong" tone={tone} style={styles.message}>
+            {message}
+          </Text>
+          {action && <Button variant="link" title={action.title} onPress={runAction} />}
+          <RoundButton variant="plain" icon="x" label={t('common.dismiss')} onPress={closeToast} />
+        </Row>
+      </MaxFontScaleContext>
     </KeyboardStickyView>
   );
 }

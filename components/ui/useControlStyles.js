@@ -10,5 +10,6 @@ export const useControlStyles = makeStyles(({ colors }) => ({
     borderRadius: CORNER_RADIUS.control,
     backgroundColor: colors.background,
   },
+  focused: { borderColor: colors.foreground.accent },
   invalid: { borderColor: colors.foreground.danger },
 }));

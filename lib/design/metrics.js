@@ -8,9 +8,13 @@ export const BORDER_WIDTH = 1;
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 48;
 export const CHIP_HEIGHT = 32;
+export const TAB_BAR_HEIGHT = 58;
 export const PRESSED_OPACITY = 0.6;
 export const WIDE_SCREEN_WIDTH = 768;
 export const MAX_PAGE_WIDTH = 760;
 
-// A fixed header that scaled fully would leave little room for the content.
+// WCAG's 200%, which is also Android's maximum. iOS reaches 357%, where most words would be split.
+export const MAX_FONT_SCALE = 2;
+
+// A fixed header or footer that scaled fully would leave little room for the content.
 export const MAX_HEADER_FONT_SCALE = 1.4;

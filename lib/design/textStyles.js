@@ -7,6 +7,7 @@ export const TEXT_STYLES = {
   secondaryStrong: { fontSize: 14, lineHeight: 20, fontWeight: '700' },
   secondary: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
   badge: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
+  tab: { fontSize: 11, lineHeight: 16, fontWeight: '700' },
   label: {
     fontSize: 12,
     lineHeight: 16,
