@@ -2,15 +2,24 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { Tabs } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { TEXT_STYLES } from '../../lib/design/textStyles.js';
+import { Text } from '../../components/ui/Text.js';
+import { TAB_BAR_HEIGHT } from '../../lib/design/metrics.js';
 import { useColors } from '../../providers/AppearanceProvider.js';
-
-const TAB_BAR_HEIGHT = 58;
 
 function createTabOptions(title, iconName) {
   return {
     title,
     tabBarAccessibilityLabel: title,
+    tabBarLabel: ({ focused }) => (
+      <Text
+        variant="tab"
+        tone={focused ? 'accent' : 'muted'}
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
+        {title}
+      </Text>
+    ),
     tabBarIcon: ({ focused, color, size }) => (
       <Ionicons name={focused ? iconName : `${iconName}-outline`} color={color} size={size} />
     ),
@@ -28,9 +37,7 @@ export default function TabsLayout() {
         headerShown: false,
         tabBarActiveTintColor: colors.foreground.accent,
         tabBarInactiveTintColor: colors.foreground.muted,
-        tabBarAllowFontScaling: false,
-        // The negative margin cancels the tab's padding, so that each label fits at 320 pt.
-        tabBarLabelStyle: { ...TEXT_STYLES.badge, maxWidth: '120%', marginHorizontal: -5 },
+        tabBarLabelPosition: 'below-icon',
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           backgroundColor: colors.background,
