@@ -1,6 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AgendaListScreen } from '../../components/agenda/AgendaListScreen.js';
+import { Button } from '../../components/ui/Button.js';
 import { EmptyView } from '../../components/ui/EmptyView.js';
 import { StackHeader } from '../../components/ui/StackHeader.js';
 import { useAgenda } from '../../hooks/agenda/useAgenda.js';
@@ -11,6 +12,7 @@ import { useToday } from '../../providers/ClockProvider.js';
 
 export default function AgendaRoute() {
   const { t } = useTranslation();
+  const router = useRouter();
   const { profileId } = useLocalSearchParams();
   const caseRecord = useRouteCase();
   const profile = useRecord('profiles', { id: profileId });
@@ -28,7 +30,12 @@ export default function AgendaRoute() {
           icon="calendar"
           title={t('agenda.empty.title')}
           message={t('agenda.empty.message')}
-        />
+        >
+          <Button
+            title={t('agenda.empty.showCalendar')}
+            onPress={() => router.dismissTo('/calendar')}
+          />
+        </EmptyView>
       }
     />
   );

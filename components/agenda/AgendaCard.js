@@ -10,7 +10,7 @@ import { getRecordRoute } from '../../lib/navigation/recordRoutes.js';
 import { joinDetails } from '../../lib/text/joinDetails.js';
 import { SnoozeButton } from '../reminders/SnoozeButton.js';
 import { SampleBadge } from '../sample/SampleBadge.js';
-import { Row } from '../ui/Layout.js';
+import { layoutStyles, Row } from '../ui/Layout.js';
 import { StripeCard } from '../ui/StripeCard.js';
 import { Text } from '../ui/Text.js';
 import { CountdownBadge } from './CountdownBadge.js';
@@ -52,8 +52,10 @@ export const AgendaCard = memo(function AgendaCard({ entry, onToggle }) {
         <Text variant="strong" style={styles.title}>
           {title}
         </Text>
-        <SampleBadge record={entry} />
-        <CountdownBadge entry={entry} />
+        <Row wraps gap="xs" style={layoutStyles.shrink}>
+          <CountdownBadge entry={entry} />
+          <SampleBadge record={entry} />
+        </Row>
       </Row>
       <IconText
         icon={isRepeating ? 'repeat' : ICON_BY_ENTRY_TYPE[type]}

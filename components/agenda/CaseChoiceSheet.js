@@ -30,7 +30,7 @@ export function CaseChoiceSheet({ onSelect, onClose }) {
     icon: 'folder',
     title: maskText(caseRecord.title),
     subtitle: maskText(caseRecord.formType),
-    accessory: <SampleBadge record={caseRecord} />,
+    badge: <SampleBadge record={caseRecord} />,
     onPress: () => onSelect(caseRecord.id),
   }));
   return <ActionSheet title={t('cases.select.placeholder')} actions={actions} onClose={onClose} />;

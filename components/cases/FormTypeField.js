@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { findForm, listFormSuggestions } from '../../lib/cases/forms.js';
-import { SPACE } from '../../lib/design/metrics.js';
+import { MAX_HEADER_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
 import { TextField } from '../forms/TextField.js';
 import { Card } from '../ui/Card.js';
 import { Column } from '../ui/Layout.js';
@@ -33,6 +33,7 @@ export function FormTypeField({ control }) {
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
+          style={styles.row}
           contentContainerStyle={styles.suggestions}
         >
           {suggestions.map((form) => (
@@ -44,7 +45,12 @@ export function FormTypeField({ control }) {
               <Text variant="strong" tone="accent">
                 {form.number}
               </Text>
-              <Text variant="secondary" tone="muted" numberOfLines={2}>
+              <Text
+                variant="secondary"
+                tone="muted"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              >
                 {form.title}
               </Text>
             </Card>
@@ -56,6 +62,7 @@ export function FormTypeField({ control }) {
 }
 
 const styles = StyleSheet.create({
-  suggestions: { gap: SPACE.sm },
-  suggestion: { maxWidth: 190, gap: 0, padding: SPACE.md },
+  row: { marginHorizontal: -SPACE.lg },
+  suggestions: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  suggestion: { maxWidth: 240, gap: 0, padding: SPACE.md },
 });

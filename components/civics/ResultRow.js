@@ -17,7 +17,7 @@ export function ResultRow({ result }) {
         t('civics.countOfTotal', { value: score, total }),
       ])}
       subtitle={joinDetails([formatCalendarDate(takenAt), formatResultScope(result, t)])}
-      accessory={<SampleBadge record={result} />}
+      badge={<SampleBadge record={result} />}
       onPress={() => router.navigate(`/civics/results/${id}`)}
     />
   );

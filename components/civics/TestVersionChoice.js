@@ -30,15 +30,13 @@ function OptionRow({ title, subtitle, badge, values, isSelected }) {
       aria-checked={isSelected}
       title={title}
       subtitle={subtitle}
+      badge={badge}
       accessory={
-        <>
-          {badge}
-          <Icon
-            name={isSelected ? 'check-circle' : 'circle'}
-            size="large"
-            tone={isSelected ? 'accent' : 'muted'}
-          />
-        </>
+        <Icon
+          name={isSelected ? 'check-circle' : 'circle'}
+          size="large"
+          tone={isSelected ? 'accent' : 'muted'}
+        />
       }
       trailingIcon={null}
       onPress={() => commit(updateCivicsSettings, values)}

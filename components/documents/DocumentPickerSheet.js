@@ -31,15 +31,15 @@ export function DocumentPickerSheet({ title, caseId, extraActions, onSelect, onC
 
   return (
     <Sheet title={title} onClose={onClose}>
+      {documents.length >= MIN_SEARCHABLE_COUNT && (
+        <SearchInput label={t('documents.search')} value={query} onChangeText={setQuery} />
+      )}
       {extraActions.length > 0 && (
         <ListGroup>
           {extraActions.map((action) => (
             <ListRow key={action.title} {...action} onPress={() => closeAndRun(action.onPress)} />
           ))}
         </ListGroup>
-      )}
-      {documents.length >= MIN_SEARCHABLE_COUNT && (
-        <SearchInput label={t('documents.search')} value={query} onChangeText={setQuery} />
       )}
       {matches.length === 0 ? (
         <EmptyRow icon="file-text" message={emptyMessage} />

@@ -8,6 +8,7 @@ import { SampleBadge } from '../sample/SampleBadge.js';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
+import { useIsLargeText } from '../ui/useFontScale.js';
 import { DocumentThumbnail } from './DocumentThumbnail.js';
 import { ExpiryText } from './ExpiryText.js';
 
@@ -16,10 +17,13 @@ export function DocumentRow({ documentRecord, trailingIcon, style, ...touchableP
   const { t } = useTranslation();
   const maskText = useMaskText();
   const ownerName = useOwnerName(documentRecord);
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable style={[styles.row, style]} {...touchableProps}>
-      <DocumentThumbnail documentRecord={documentRecord} style={styles.thumbnail} />
+      {!isLargeText && (
+        <DocumentThumbnail documentRecord={documentRecord} style={styles.thumbnail} />
+      )}
       <View style={styles.details}>
         <Text variant="strong" numberOfLines={2}>
           {maskText(documentRecord.name)}

@@ -13,6 +13,8 @@ import { Text } from '../ui/Text.js';
 
 // The window width, at the default text size, from which three titles fit in a row.
 const THREE_COLUMN_MIN_WIDTH = 350;
+// Above this scale, "documents" is wider than a tile at 320 pt.
+const MAX_TILE_FONT_SCALE = 1.7;
 
 function ActionTile({ icon, title, onPress }) {
   const { width, fontScale } = useWindowDimensions();
@@ -20,7 +22,11 @@ function ActionTile({ icon, title, onPress }) {
   return (
     <Card aria-label={title} style={[styles.tile, { flexBasis }]} onPress={onPress}>
       <Icon name={icon} tone="accent" />
-      <Text variant="secondaryStrong" style={layoutStyles.centeredText}>
+      <Text
+        variant="secondaryStrong"
+        style={layoutStyles.centeredText}
+        maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+      >
         {title}
       </Text>
     </Card>

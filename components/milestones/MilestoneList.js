@@ -1,7 +1,9 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { usePageStyle } from '../../hooks/usePageStyle.js';
 import { useRecords } from '../../hooks/useRecords.js';
+import { SPACE } from '../../lib/design/metrics.js';
 import { listTimelineRows } from '../../lib/milestones/milestoneLists.js';
 import { useToday } from '../../providers/ClockProvider.js';
 import { Button } from '../ui/Button.js';
@@ -29,7 +31,10 @@ export function MilestoneList({ caseRecord }) {
       <StackHeader title={t('milestones.title')} subtitle={caseRecord.title} />
       <MilestoneTimeline
         rows={rows}
-        listProps={{ contentContainerStyle: pageStyle, ListEmptyComponent: emptyView }}
+        listProps={{
+          contentContainerStyle: [pageStyle, styles.content],
+          ListEmptyComponent: emptyView,
+        }}
       />
       <ScreenFooter>
         <Button
@@ -41,3 +46,7 @@ export function MilestoneList({ caseRecord }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
+});

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { usePageStyle } from '../../hooks/usePageStyle.js';
-import { MAX_HEADER_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
+import { SPACE } from '../../lib/design/metrics.js';
 import { layoutStyles, Row } from '../ui/Layout.js';
 import { RoundButton } from '../ui/RoundButton.js';
 import { SearchInput } from '../ui/SearchInput.js';
@@ -20,7 +20,6 @@ export function SearchHeader({ query, onChangeQuery }) {
           autoFocus
           label={t('search.title')}
           value={query}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           onChangeText={onChangeQuery}
         />
       </View>
