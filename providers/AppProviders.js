@@ -1,5 +1,7 @@
+import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { i18n } from '../lib/text/i18n.js';
 import { AppearanceProvider } from './AppearanceProvider.js';
 import { AppLockProvider } from './AppLockProvider.js';
 import { ClockProvider } from './ClockProvider.js';
@@ -8,12 +10,11 @@ import { OverlayProvider } from './OverlayProvider.js';
 import { PremiumProvider } from './PremiumProvider.js';
 import { RecordsProvider } from './RecordsProvider.js';
 import { ServicesContext } from './ServicesContext.js';
-import { TranslationsProvider } from './TranslationsProvider.js';
 
 export function AppProviders({ services, children }) {
   return (
     <ServicesContext value={services}>
-      <TranslationsProvider>
+      <I18nextProvider i18n={i18n}>
         <RecordsProvider>
           <PremiumProvider>
             <ClockProvider>
@@ -31,7 +32,7 @@ export function AppProviders({ services, children }) {
             </ClockProvider>
           </PremiumProvider>
         </RecordsProvider>
-      </TranslationsProvider>
+      </I18nextProvider>
     </ServicesContext>
   );
 }

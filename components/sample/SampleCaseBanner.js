@@ -7,6 +7,6 @@ export function SampleCaseBanner({ caseId }) {
   const { t } = useTranslation();
   const caseRecord = useRecord('cases', { id: caseId });
   return caseRecord?.isSample ? (
-    <Banner tone="warning" icon="bell-off" message={t('reminders.sampleCase')} />
+    <Banner tone="warning" icon="bell-off" message={t('sample.caseNotice')} />
   ) : null;
 }

@@ -1,25 +1,11 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
-import { createInstance } from 'i18next';
 import { extractText } from 'unpdf';
 import { createExportModel } from '../../lib/export/exportModel.js';
 import { DEFAULT_EXPORT_OPTIONS } from '../../lib/export/exportOptions.js';
 import { writeExportPdf } from '../../lib/export/exportPdf.js';
 import { listExportSubjects } from '../../lib/export/exportSubjects.js';
+import { i18n } from '../../lib/text/i18n.js';
 import { seedRepository } from './repository.js';
-
-// Node cannot import locales/en.js, whose JSON imports have no attributes.
-const translationEntries = readdirSync('locales/en').map((fileName) => [
-  basename(fileName, '.json'),
-  JSON.parse(readFileSync(`locales/en/${fileName}`, 'utf8')),
-]);
-const i18n = createInstance();
-i18n.init({
-  lng: 'en',
-  resources: { en: { translation: Object.fromEntries(translationEntries) } },
-  initAsync: false,
-  interpolation: { escapeValue: false },
-});
 
 /** Returns the model of the case or profile `subjectId`. `options` override the defaults. */
 export function createModel(repository, { subjectId = 'case-1', ...options } = {}) {

@@ -1,16 +1,8 @@
-import { createInstance } from 'i18next';
 import { createNotificationScheduler } from '../../lib/reminders/notificationScheduler.js';
-import reminderStrings from '../../locales/en/reminders.json' with { type: 'json' };
+import { i18n } from '../../lib/text/i18n.js';
 import { createServicesWithPermission } from './notifications.js';
 import { buildCase } from './records.js';
 import { seedRepository } from './repository.js';
-
-const i18n = createInstance();
-i18n.init({
-  lng: 'en',
-  resources: { en: { translation: { reminders: reminderStrings } } },
-  initAsync: false,
-});
 
 /** Starts a scheduler on `repository`, as a launch of the app does. */
 export async function launchScheduler({ repository, services }) {

@@ -1,20 +1,12 @@
 import assert from 'node:assert/strict';
-import { createInstance } from 'i18next';
 import { finishRecovery, recoverRecords } from '../../lib/recovery/recoverRecords.js';
 import { listRecords } from '../../lib/storage/selectors.js';
-import storageStrings from '../../locales/en/storage.json' with { type: 'json' };
+import { i18n } from '../../lib/text/i18n.js';
 import { FAMILY_RECORDS } from './familyRecords.js';
 import { launchProcess, seedProcess } from './faultSweep.js';
 import { assertHealthyLaunch } from './integrity.js';
 import { enterBackground } from './repository.js';
 import { createSimulatedDevice } from './simulatedDevice.js';
-
-const i18n = createInstance();
-i18n.init({
-  lng: 'en',
-  resources: { en: { translation: { storage: storageStrings } } },
-  initAsync: false,
-});
 
 /** Stores `FAMILY_RECORDS`, and returns the process with its `device`. */
 export async function seedDevice({

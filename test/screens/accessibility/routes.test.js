@@ -3,7 +3,7 @@ import path from 'node:path';
 import { screen } from 'expo-router/testing-library';
 import mapValues from 'lodash/mapValues.js';
 import { writeEntitlement } from '../../../lib/premium/entitlement.js';
-import navigationStrings from '../../../locales/en/navigation.json';
+import english from '../../../locales/en.json' with { type: 'json' };
 import { listAccessibilityViolations } from '../../support/accessibility.js';
 import { COMPLETE_RECORDS } from '../../support/completeRecords.js';
 import { launchApp, renderApp } from '../../support/renderApp.js';
@@ -23,7 +23,7 @@ function selectRequiredRecords(url) {
 
 /** Fails when `url` redirected or named a missing record, so that another screen is showing. */
 function expectRouteScreen(url) {
-  const isMissing = screen.queryByText(navigationStrings.missing.title) !== null;
+  const isMissing = screen.queryByText(english.navigation.missing.title) !== null;
   expect(isMissing).toBe(url === URL_BY_ROUTE_FILE['+not-found.js']);
   expect(screen).toHavePathname(url.split('?')[0]);
 }

@@ -6,7 +6,7 @@ import { createFakeServices } from '../../../dev/fakes/createFakeServices.js';
 import { CancellationError } from '../../../lib/backup/backupErrors.js';
 import { CHUNK_BYTES } from '../../../lib/backup/chunks.js';
 import { writeBackupFile } from '../../../lib/backup/createBackup.js';
-import backupStrings from '../../../locales/en/backup.json' with { type: 'json' };
+import english from '../../../locales/en.json' with { type: 'json' };
 import {
   backUpDevice,
   captureStorage,
@@ -37,7 +37,7 @@ async function assertRefused(bytes, reason, options) {
   await assertRejectsUnchanged(device, () => restoreBytes(device, bytes, options), {
     messageKey: `backup.errors.${reason}`,
   });
-  assert.match(backupStrings.errors[reason], /Nothing was changed/);
+  assert.match(english.backup.errors[reason], /Nothing was changed/);
 }
 
 /** Returns a correctly encrypted backup of a manifest that has not been validated. */

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import range from 'lodash/range.js';
 import uniq from 'lodash/uniq.js';
 import { listPracticeQuestions, listTestQuestions } from '../../../lib/civics/questionBanks.js';
-import strings from '../../../locales/en/civics.json' with { type: 'json' };
+import english from '../../../locales/en.json' with { type: 'json' };
 
 const listCategories = (questions) => uniq(questions.map(({ category }) => category));
 
@@ -66,7 +66,7 @@ for (const [testVersion, questionCount] of Object.entries({ 2008: 100, 2025: 128
 
   test(`a ${testVersion} question that requires several answers says how many`, () => {
     for (const question of questions.filter(({ requiredAnswerCount }) => requiredAnswerCount > 1)) {
-      const instruction = strings.card.requiredAnswers[question.requiredAnswerCount];
+      const instruction = english.civics.card.requiredAnswers[question.requiredAnswerCount];
 
       assert.match(question.question, new RegExp(instruction.replace('Give', '')));
     }
