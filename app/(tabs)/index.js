@@ -1,5 +1,7 @@
 import { useRouter } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AddDocumentSheet } from '../../components/documents/AddDocumentSheet.js';
 import { UnfinishedScanBanner } from '../../components/documents/UnfinishedScanBanner.js';
 import { HomeContent } from '../../components/home/HomeContent.js';
 import { NotificationBanner } from '../../components/reminders/NotificationBanner.js';
@@ -19,6 +21,7 @@ export default function HomeRoute() {
   const today = useToday();
   const hasCases = useHasRecords(['cases']);
   const hasOtherRecords = useHasRecords(['profiles', 'documents', 'reminders']);
+  const [isAddingDocument, setIsAddingDocument] = useState(false);
 
   return (
     <ScrollScreen
@@ -52,9 +55,16 @@ export default function HomeRoute() {
             title={t('cases.add')}
             onPress={() => router.navigate('/cases/new')}
           />
+          <Button
+            variant="secondary"
+            icon="camera"
+            title={t('documents.add')}
+            onPress={() => setIsAddingDocument(true)}
+          />
           <ExploreSampleButton />
         </EmptyView>
       )}
+      {isAddingDocument && <AddDocumentSheet onClose={() => setIsAddingDocument(false)} />}
     </ScrollScreen>
   );
 }

@@ -15,6 +15,7 @@ import { DateField } from '../forms/DateTimeFields.js';
 import { FormScreen } from '../forms/FormScreen.js';
 import { TextField } from '../forms/TextField.js';
 import { ProfileField } from '../profiles/ProfileField.js';
+import { SampleCaseBanner } from '../sample/SampleCaseBanner.js';
 import { TemplateOfferCard } from '../templates/TemplateOfferCard.js';
 import { Card } from '../ui/Card.js';
 import { FormTypeField } from './FormTypeField.js';
@@ -61,6 +62,7 @@ export function CaseForm({ caseRecord, presetValues, opensSavedCase = false }) {
       onSave={(values) => commit(saveCase, { id, values, templateLines: offer.acceptedLines })}
       onSaved={opensSavedCase ? openSavedCase : undefined}
     >
+      <SampleCaseBanner caseId={id} />
       <Card title={t('cases.groups.case')}>
         <TextField
           control={control}

@@ -18,7 +18,7 @@ export function NoticeDateOptions({ documentRecord, onSelect }) {
         <ListRow
           icon="bell"
           title={t('documents.noticeDates.addReminder')}
-          onPress={() => onSelect('/reminders/new')}
+          onPress={() => onSelect(`/reminders/new?documentId=${id}`)}
         />
       </ListGroup>
     );

@@ -12,19 +12,20 @@ import { ChoiceField } from '../forms/ChoiceField.js';
 import { DateField, TimeField } from '../forms/DateTimeFields.js';
 import { FormScreen } from '../forms/FormScreen.js';
 import { TextField } from '../forms/TextField.js';
+import { SampleCaseBanner } from '../sample/SampleCaseBanner.js';
 import { Card } from '../ui/Card.js';
 import { DeleteButton } from '../ui/DeleteButton.js';
 import { NotificationBanner } from './NotificationBanner.js';
 import { ReminderStatusCard } from './ReminderStatusCard.js';
 
-/** Edits the standalone `reminder`, or creates one for the optional `caseId` and `date`. */
-export function ReminderForm({ reminder, caseId = null, date = null }) {
+/** Edits the standalone `reminder`, or creates one with the optional `title`, `caseId` and `date`. */
+export function ReminderForm({ reminder, title = '', caseId = null, date = null }) {
   const { t } = useTranslation();
   const { canBeDelayed } = useServices().notifications;
   const commit = useCommit();
   const commitWithReminder = useCommitWithReminder();
   const reference = { id: useRecordId(reminder), caseId: reminder ? reminder.caseId : caseId };
-  const form = useReminderForm({ reminder, caseId, date });
+  const form = useReminderForm({ reminder, title, caseId, date });
   const { control } = form;
   const repeat = useWatch({ control, name: 'repeat' });
   const repeatOptions = REPEAT_INTERVALS.map((value) => ({
@@ -39,6 +40,7 @@ export function ReminderForm({ reminder, caseId = null, date = null }) {
       onSave={(values) => commitWithReminder(saveReminder, { ...reference, values })}
     >
       <NotificationBanner />
+      {reminder?.isSample && <SampleCaseBanner caseId={reference.caseId} />}
       {reminder && <ReminderStatusCard reminder={reminder} />}
       <Card>
         <TextField

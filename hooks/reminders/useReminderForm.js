@@ -6,8 +6,8 @@ import { createReminderFormSchema } from '../../lib/reminders/reminderSchema.js'
 import { useServices } from '../../providers/ServicesContext.js';
 import { useSchemaForm } from '../useSchemaForm.js';
 
-/** Returns the form of `reminder`, or of a new reminder for the nullable `caseId` and `date`. */
-export function useReminderForm({ reminder, caseId, date }) {
+/** Returns the form of `reminder`, or of a new one with `title` and the nullable `caseId` and `date`. */
+export function useReminderForm({ reminder, title, caseId, date }) {
   const { clock } = useServices();
   const getCurrentDateTime = () => toLocalDateTime(clock.getCurrentInstant());
   const [occurrence] = useState(() =>
@@ -18,7 +18,7 @@ export function useReminderForm({ reminder, caseId, date }) {
   const savedSchedule = reminder && { occurrence, repeat: reminder.repeat };
 
   return useSchemaForm(createReminderFormSchema({ savedSchedule, getCurrentDateTime }), {
-    ...(reminder ?? { title: '', caseId, repeat: 'none' }),
+    ...(reminder ?? { title, caseId, repeat: 'none' }),
     ...splitDateTime(occurrence),
   });
 }

@@ -186,6 +186,7 @@ test('the menu of a notice without a case offers a reminder', async () => {
   await pressButton('Add reminder');
 
   expect(screen).toHavePathname('/reminders/new');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Receipt notice');
 });
 
 test('deleting a scan deletes its files', async () => {
