@@ -35,7 +35,7 @@ export const pickers = {
 
   takePhoto: async () => listPhotos(await launchCameraAsync({ mediaTypes: ['images'] })),
 
-  async pickPhotos() {
+  async pickLibraryImages() {
     const result = await launchImageLibraryAsync({
       mediaTypes: ['images'],
       allowsMultipleSelection: true,

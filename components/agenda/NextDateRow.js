@@ -6,7 +6,7 @@ import { formatCountdown, formatDateAndTime } from '../../lib/dates/dateText.js'
 import { getRecordRoute } from '../../lib/navigation/recordRoutes.js';
 import { joinDetails } from '../../lib/text/joinDetails.js';
 import { useToday } from '../../providers/ClockProvider.js';
-import { DetailRow } from '../ui/DetailRow.js';
+import { LabeledValue } from '../ui/LabeledValue.js';
 import { RoundButton } from '../ui/RoundButton.js';
 
 export function NextDateRow({ caseId }) {
@@ -16,11 +16,11 @@ export function NextDateRow({ caseId }) {
   const [entry] = groupEntries(useAgenda(caseId), today).upcoming;
 
   if (entry === undefined) {
-    return <DetailRow label={t('agenda.nextDate.label')} value={t('agenda.nextDate.none')} />;
+    return <LabeledValue label={t('agenda.nextDate.label')} value={t('agenda.nextDate.none')} />;
   }
   const { title, date, time, collection } = entry;
   return (
-    <DetailRow
+    <LabeledValue
       label={joinDetails([t('agenda.nextDate.label'), formatCountdown(date, today, t)])}
       value={joinDetails([title, formatDateAndTime(date, time)])}
     >
@@ -30,6 +30,6 @@ export function NextDateRow({ caseId }) {
         label={t('agenda.nextDate.open')}
         onPress={() => router.navigate(getRecordRoute(collection, entry))}
       />
-    </DetailRow>
+    </LabeledValue>
   );
 }

@@ -4,7 +4,7 @@ import { listIncompleteRecords } from '../../lib/backup/backupSummary.js';
 import { formatRecordCounts, formatTimestamp } from '../../lib/backup/backupText.js';
 import { Banner } from '../ui/Banner.js';
 import { Card } from '../ui/Card.js';
-import { DetailRow } from '../ui/DetailRow.js';
+import { LabeledValue } from '../ui/LabeledValue.js';
 
 function MissingFilesBanner({ manifest }) {
   const { t } = useTranslation();
@@ -36,12 +36,12 @@ export function BackupContents({ fileName, manifest, children }) {
     <>
       <MissingFilesBanner manifest={manifest} />
       <Card>
-        <DetailRow label={t('backup.contents.file')} value={fileName} />
-        <DetailRow
+        <LabeledValue label={t('backup.contents.file')} value={fileName} />
+        <LabeledValue
           label={t('backup.contents.created')}
           value={formatTimestamp(manifest.createdAt)}
         />
-        <DetailRow
+        <LabeledValue
           label={t('backup.contents.records')}
           value={counts || t('backup.contents.none')}
         />

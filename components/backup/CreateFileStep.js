@@ -5,7 +5,7 @@ import { useGoBack } from '../../hooks/useGoBack.js';
 import { formatFileSize } from '../../lib/backup/backupText.js';
 import { Banner } from '../ui/Banner.js';
 import { Button } from '../ui/Button.js';
-import { DetailRow } from '../ui/DetailRow.js';
+import { LabeledValue } from '../ui/LabeledValue.js';
 import { ListGroup } from '../ui/ListGroup.js';
 import { ListRow } from '../ui/ListRow.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';
@@ -34,7 +34,10 @@ function CreatedFileScreen({ backup, onShare }) {
     <ScrollScreen header={<StackHeader title={t('backup.title')} />} footer={footer}>
       <Banner title={t('backup.created.title')} message={t('backup.created.message')} />
       <BackupContents fileName={backup.fileName} manifest={backup.manifest}>
-        <DetailRow label={t('backup.contents.size')} value={formatFileSize(backup.sizeBytes, t)} />
+        <LabeledValue
+          label={t('backup.contents.size')}
+          value={formatFileSize(backup.sizeBytes, t)}
+        />
       </BackupContents>
     </ScrollScreen>
   );

@@ -6,7 +6,7 @@ import { recoveryCodeFormSchema } from '../../lib/backup/recoveryCode.js';
 import { SubmitButton } from '../forms/SubmitButton.js';
 import { TextField } from '../forms/TextField.js';
 import { Card } from '../ui/Card.js';
-import { DetailRow } from '../ui/DetailRow.js';
+import { LabeledValue } from '../ui/LabeledValue.js';
 import { TaskScreen } from './TaskScreen.js';
 
 export function EnterCodeStep({ header, task, fileName, onSubmit, children }) {
@@ -30,7 +30,7 @@ export function EnterCodeStep({ header, task, fileName, onSubmit, children }) {
       actions={<SubmitButton form={form} title={t('backup.verify.start')} onSubmit={submitCode} />}
     >
       <Card>
-        <DetailRow label={t('backup.contents.file')} value={fileName} />
+        <LabeledValue label={t('backup.contents.file')} value={fileName} />
       </Card>
       <TextField
         multiline

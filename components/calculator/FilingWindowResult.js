@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { formatCalendarDate, formatCountdown } from '../../lib/dates/dateText.js';
 import { useToday } from '../../providers/ClockProvider.js';
 import { Card } from '../ui/Card.js';
-import { DetailRow } from '../ui/DetailRow.js';
+import { LabeledValue } from '../ui/LabeledValue.js';
 import { Text } from '../ui/Text.js';
 
 function WindowBound({ label, date }) {
@@ -29,7 +29,7 @@ function CalculationStep({ step }) {
     duration: t(`calculator.units.${step.unit}`, { count: Math.abs(step.amount) }),
     resultDate: formatCalendarDate(step.resultDate),
   });
-  return <DetailRow label={t(`calculator.steps.${step.name}`)} value={equation} />;
+  return <LabeledValue label={t(`calculator.steps.${step.name}`)} value={equation} />;
 }
 
 /** Shows a result of `explainFilingWindow`, with `children` between its dates and arithmetic. */

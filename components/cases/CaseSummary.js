@@ -6,11 +6,11 @@ import { maskReceiptNumber, maskReferenceNumber } from '../../lib/identifiers/ma
 import { joinDetails } from '../../lib/text/joinDetails.js';
 import { useToday } from '../../providers/ClockProvider.js';
 import { NextDateRow } from '../agenda/NextDateRow.js';
-import { MaskedDetailRow } from '../identifiers/MaskedDetailRow.js';
+import { MaskedValue } from '../identifiers/MaskedValue.js';
 import { SampleBadge } from '../sample/SampleBadge.js';
 import { Badge } from '../ui/Badge.js';
 import { Card } from '../ui/Card.js';
-import { DetailRow } from '../ui/DetailRow.js';
+import { LabeledValue } from '../ui/LabeledValue.js';
 import { Row } from '../ui/Layout.js';
 import { Text } from '../ui/Text.js';
 import { CaseStatusBadge } from './CaseStatusBadge.js';
@@ -34,29 +34,29 @@ export function CaseSummary({ caseRecord }) {
           {form.title}
         </Text>
       )}
-      {profile && <DetailRow label={t('cases.fields.profile')} value={profile.name} />}
+      {profile && <LabeledValue label={t('cases.fields.profile')} value={profile.name} />}
       <NextDateRow caseId={caseRecord.id} />
       {filedDate && (
-        <DetailRow
+        <LabeledValue
           label={t('cases.fields.filedDate')}
           value={joinDetails([formatCalendarDate(filedDate), formatCountdown(filedDate, today, t)])}
         />
       )}
       {priorityDate && (
-        <DetailRow
+        <LabeledValue
           label={t('cases.fields.priorityDate')}
           value={formatCalendarDate(priorityDate)}
         />
       )}
       {receiptNumber && (
-        <MaskedDetailRow
+        <MaskedValue
           label={t('cases.fields.receiptNumber')}
           value={receiptNumber}
           maskedValue={maskReceiptNumber(receiptNumber)}
         />
       )}
       {referenceNumber && (
-        <MaskedDetailRow
+        <MaskedValue
           label={t('cases.fields.referenceNumber')}
           value={referenceNumber}
           maskedValue={maskReferenceNumber(referenceNumber)}

@@ -2,7 +2,7 @@ import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 import { BORDER_WIDTH, CORNER_RADIUS, SPACE } from '../../lib/design/metrics.js';
 import { joinDetails } from '../../lib/text/joinDetails.js';
-import { DetailRow } from '../ui/DetailRow.js';
+import { LabeledValue } from '../ui/LabeledValue.js';
 import { Text } from '../ui/Text.js';
 
 function Caption({ text }) {
@@ -28,8 +28,8 @@ function Title({ label, text, details }) {
   );
 }
 
-function Field({ label, text }) {
-  return <DetailRow label={label} value={text} />;
+function FieldBlock({ label, text }) {
+  return <LabeledValue label={label} value={text} />;
 }
 
 function Heading({ text }) {
@@ -58,7 +58,7 @@ function RecordRow({ label, status, text, details }) {
 const COMPONENT_BY_TYPE = {
   caption: Caption,
   title: Title,
-  field: Field,
+  field: FieldBlock,
   heading: Heading,
   row: RecordRow,
 };

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatCalendarDate } from '../../lib/dates/dateText.js';
 import { maskANumber } from '../../lib/identifiers/masking.js';
-import { MaskedDetailRow } from '../identifiers/MaskedDetailRow.js';
+import { MaskedValue } from '../identifiers/MaskedValue.js';
 import { SampleBadge } from '../sample/SampleBadge.js';
 import { Avatar } from '../ui/Avatar.js';
 import { Card } from '../ui/Card.js';
-import { DetailRow } from '../ui/DetailRow.js';
+import { LabeledValue } from '../ui/LabeledValue.js';
 import { layoutStyles, Row } from '../ui/Layout.js';
 import { Text } from '../ui/Text.js';
 
@@ -28,18 +28,18 @@ export function ProfileSummary({ profile }) {
           </Row>
         </View>
       </Row>
-      {dob && <DetailRow label={t('profiles.fields.dob')} value={formatCalendarDate(dob)} />}
+      {dob && <LabeledValue label={t('profiles.fields.dob')} value={formatCalendarDate(dob)} />}
       {countryOfBirth && (
-        <DetailRow label={t('profiles.fields.countryOfBirth')} value={countryOfBirth} />
+        <LabeledValue label={t('profiles.fields.countryOfBirth')} value={countryOfBirth} />
       )}
       {aNumber && (
-        <MaskedDetailRow
+        <MaskedValue
           label={t('profiles.fields.aNumber')}
           value={aNumber}
           maskedValue={maskANumber(aNumber)}
         />
       )}
-      {notes !== '' && <DetailRow label={t('profiles.fields.notes')} value={notes} />}
+      {notes !== '' && <LabeledValue label={t('profiles.fields.notes')} value={notes} />}
     </Card>
   );
 }

@@ -12,12 +12,12 @@ export function createFakePickers(files) {
 
   // With no queued selection, the user cancels.
   const pickFiles = async () => writeSelection(queuedSelections.shift() ?? []);
-  const pickPhotos = async () => (await pickFiles()).map(({ uri }) => ({ uri, name: null }));
+  const pickLibraryImages = async () => (await pickFiles()).map(({ uri }) => ({ uri, name: null }));
 
   return {
     pickFiles,
     pickLargeFile: pickFiles,
-    pickPhotos,
+    pickLibraryImages,
     requestCameraPermission: async () => isCameraAllowed,
     takePendingPhotos: async () => pendingSelection.splice(0),
 
@@ -25,7 +25,7 @@ export function createFakePickers(files) {
       if (!isCameraAllowed) {
         throw new Error('takePhoto failed: isCameraAllowed=false');
       }
-      return pickPhotos();
+      return pickLibraryImages();
     },
 
     /** Sets the files, each `{ name, bytes }`, that the next picker returns. */

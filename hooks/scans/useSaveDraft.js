@@ -1,4 +1,4 @@
-import { saveDraft } from '../../lib/scans/draftEditing.js';
+import { saveDraftAsDocument } from '../../lib/scans/draftEditing.js';
 import { useServices } from '../../providers/ServicesContext.js';
 import { useCommitWithReminder } from '../reminders/useCommitWithReminder.js';
 
@@ -6,5 +6,5 @@ import { useCommitWithReminder } from '../reminders/useCommitWithReminder.js';
 export function useSaveDraft(draft) {
   const services = useServices();
   const commitWithReminder = useCommitWithReminder();
-  return (details) => saveDraft(services, commitWithReminder, { draft, details });
+  return (details) => saveDraftAsDocument(services, commitWithReminder, { draft, details });
 }

@@ -29,7 +29,7 @@ export async function captureIntoDraft(services, repository, request) {
   const { files, pickers } = services;
   const pickerBySource = {
     camera: pickers.takePhoto,
-    photos: pickers.pickPhotos,
+    photos: pickers.pickLibraryImages,
     file: pickers.pickFiles,
   };
   await assertFreeSpace(files, 0);

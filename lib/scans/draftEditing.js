@@ -58,7 +58,7 @@ function getScanFields(pages, thumbnail) {
  * Saves `draft` as a document. `details` are form values, omitted for an edit of a saved scan.
  * Like `commit(operation, input)`, it resolves to whether the change was stored.
  */
-export async function saveDraft(services, commit, { draft, details }) {
+export async function saveDraftAsDocument(services, commit, { draft, details }) {
   const { id, caseId, pages, pdf } = draft;
   const thumbnail = pdf ? null : await storeThumbnail(services, pages[0].path);
   const fileFields = pdf ? getPdfFields(pdf) : getScanFields(pages, thumbnail);

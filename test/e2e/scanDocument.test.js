@@ -60,10 +60,10 @@ async function cropToTopLeft(page, fraction) {
   await page.getByRole('radio', { name: 'Bottom right corner' }).hover();
   const topLeft = await getHandleCenter(page, 'Top left corner');
   const bottomRight = await getHandleCenter(page, 'Bottom right corner');
-  const interpolate = (axis) => topLeft[axis] + fraction * (bottomRight[axis] - topLeft[axis]);
+  const interpolateAxis = (axis) => topLeft[axis] + fraction * (bottomRight[axis] - topLeft[axis]);
   await page.mouse.move(bottomRight.x, bottomRight.y);
   await page.mouse.down();
-  await page.mouse.move(interpolate('x'), interpolate('y'), { steps: 50 });
+  await page.mouse.move(interpolateAxis('x'), interpolateAxis('y'), { steps: 50 });
   await page.mouse.up();
   await clickButton(page, 'Apply crop');
 }

@@ -54,7 +54,7 @@ test('a canceled camera returns no files', async () => {
 test('the photo library allows several photos in the order of selection', async () => {
   launchImageLibraryAsync.mockResolvedValue(CANCELED_RESULT);
 
-  await pickers.pickPhotos();
+  await pickers.pickLibraryImages();
 
   expect(launchImageLibraryAsync).toHaveBeenCalledWith(
     expect.objectContaining({ allowsMultipleSelection: true, orderedSelection: true }),

@@ -1,6 +1,6 @@
 import times from 'lodash/times.js';
 import { captureIntoDraft } from '../../lib/scans/capture.js';
-import { saveDraft } from '../../lib/scans/draftEditing.js';
+import { saveDraftAsDocument } from '../../lib/scans/draftEditing.js';
 import { createDraft } from '../../lib/scans/scanDrafts.js';
 import { createJpegBytes } from './fileContents.js';
 import { buildCase, buildDocument } from './records.js';
@@ -48,7 +48,7 @@ export async function createScanFixture({ records, draftFields } = {}) {
     },
 
     async saveAsDocument(details = { name: 'Receipt notice', type: 'notice' }) {
-      await saveDraft(services, tryCommit, { draft: getDraft(), details });
+      await saveDraftAsDocument(services, tryCommit, { draft: getDraft(), details });
       return listCollection('documents').at(-1);
     },
   };

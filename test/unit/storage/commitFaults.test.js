@@ -3,7 +3,7 @@ import times from 'lodash/times.js';
 import { deleteCase } from '../../../lib/cases/caseOperations.js';
 import { toggleChecklistItem } from '../../../lib/checklists/checklistOperations.js';
 import { captureIntoDraft } from '../../../lib/scans/capture.js';
-import { saveDraft } from '../../../lib/scans/draftEditing.js';
+import { saveDraftAsDocument } from '../../../lib/scans/draftEditing.js';
 import { createDraft, listScanDrafts } from '../../../lib/scans/scanDrafts.js';
 import { putRecord } from '../../../lib/storage/changeSet.js';
 import { FAMILY_RECORDS } from '../../support/familyRecords.js';
@@ -51,7 +51,7 @@ testAtomicity('saving a scan', {
         () => true,
         () => false,
       );
-    assert.ok(await saveDraft(services, tryCommit, { draft, details }));
+    assert.ok(await saveDraftAsDocument(services, tryCommit, { draft, details }));
   },
 });
 

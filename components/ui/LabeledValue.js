@@ -7,7 +7,7 @@ import { useFontScale } from './useFontScale.js';
 const MIN_VALUE_WIDTH = 130;
 
 /** A labeled read-only value. `children` are buttons that act on it. */
-export function DetailRow({ label, value, children }) {
+export function LabeledValue({ label, value, children }) {
   const fontScale = useFontScale();
   return (
     <Row wraps gap="xs" style={styles.row}>

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useErrorReporter } from '../../hooks/useErrorReporter.js';
 import { useToast } from '../../hooks/useToast.js';
 import { useServices } from '../../providers/ServicesContext.js';
-import { DetailRow } from '../ui/DetailRow.js';
+import { LabeledValue } from '../ui/LabeledValue.js';
 import { RoundButton } from '../ui/RoundButton.js';
 
 /** Shows `maskedValue`, with buttons that reveal and copy `value`. */
-export function MaskedDetailRow({ label, value, maskedValue }) {
+export function MaskedValue({ label, value, maskedValue }) {
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const showToast = useToast();
@@ -20,7 +20,7 @@ export function MaskedDetailRow({ label, value, maskedValue }) {
   }
 
   return (
-    <DetailRow label={label} value={isRevealed ? value : maskedValue}>
+    <LabeledValue label={label} value={isRevealed ? value : maskedValue}>
       <RoundButton
         variant="plain"
         icon={isRevealed ? 'eye-off' : 'eye'}
@@ -33,6 +33,6 @@ export function MaskedDetailRow({ label, value, maskedValue }) {
         label={t('identifiers.copy', { label })}
         onPress={() => copyValue().catch(reportError)}
       />
-    </DetailRow>
+    </LabeledValue>
   );
 }
