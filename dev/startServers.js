@@ -8,7 +8,7 @@ function spawnExpo(args, options) {
   return spawn(process.execPath, [EXPO_CLI_PATH, 'start', ...args], options);
 }
 
-/** Prints a QR code and listens on the local network, where a phone can reach it. */
+/** Prints a QR code and listens on the local network, where a device can reach it. */
 function startInteractiveServer(args) {
   return spawnExpo(args, { env: BASE_ENVIRONMENT, stdio: 'inherit' });
 }

@@ -1,5 +1,7 @@
 // A model of RNCAsyncStorage.mm in @react-native-async-storage/async-storage 2.2.0, at the level of
 // single files. Each file is replaced atomically, but a call that spans files is not atomic.
+import { assertNonEmpty } from './keyValueStorage.js';
+
 const MANIFEST_FILE_NAME = 'manifest.json';
 const MAX_INLINE_LENGTH = 1024;
 const STORED_IN_FILE = null;
@@ -10,12 +12,6 @@ function parseManifest(text = '{}') {
   } catch {
     // The library starts an empty manifest and reports nothing to JavaScript.
     return new Map();
-  }
-}
-
-function assertNonEmpty(values) {
-  if (values.length === 0) {
-    throw new Error('AsyncStorage requires a non-empty array');
   }
 }
 
@@ -129,12 +125,12 @@ export function createIosKeyValueStorage(textByFileName, accessDisk) {
     },
 
     async multiSet(entries) {
-      assertNonEmpty(entries);
+      assertNonEmpty('multiSet', entries);
       runBatch(entries, writeEntry);
     },
 
     async multiRemove(keys) {
-      assertNonEmpty(keys);
+      assertNonEmpty('multiRemove', keys);
       runBatch(keys, removeKey);
     },
   };

@@ -1,4 +1,4 @@
-function assertNonEmpty(methodName, values) {
+export function assertNonEmpty(methodName, values) {
   if (values.length === 0) {
     throw new Error(`${methodName} requires a non-empty array`);
   }

@@ -50,7 +50,7 @@ export function reopenEntry(state, entry, context) {
 
 /**
  * Returns, by collection, what `completeCaseRecords` completes in the case `caseId`. Documents are
- * left out, since a card still expires after its case is closed.
+ * left out, since a document still expires after its case is closed.
  */
 export function listOpenCaseRecords(state, caseId) {
   const filterRecords = (collection, isOpen) =>

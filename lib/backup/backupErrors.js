@@ -2,8 +2,8 @@ import { UserFacingError } from '../errors/UserFacingError.js';
 
 export class CancellationError extends Error {}
 
-// React Native's AbortSignal has no `throwIfAborted`.
-export function assertNotCancelled(signal) {
+/** React Native's AbortSignal lacks the method of this name. `signal` may be undefined. */
+export function throwIfAborted(signal) {
   if (signal?.aborted) {
     throw new CancellationError('The signal was aborted');
   }

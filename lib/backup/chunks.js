@@ -3,7 +3,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
-import { assertNotCancelled, rethrowAs } from './backupErrors.js';
+import { throwIfAborted, rethrowAs } from './backupErrors.js';
 import { HEADER_BYTES } from './header.js';
 
 export const CHUNK_BYTES = 1024 * 1024;
@@ -48,7 +48,7 @@ function createCursor({ header, key, signal, onProgress }) {
       chunkIndex += 1;
       offset += sealedLength;
       onProgress?.(offset / header.totalBytes);
-      assertNotCancelled(signal);
+      throwIfAborted(signal);
     },
   };
 }

@@ -1,12 +1,12 @@
 // A manifest is `{ createdAt, records, files }`. `files` lists `{ path, sizeBytes }` in the order of
 // the entries, and omits a referenced file that was missing from the device.
 import * as v from 'valibot';
+import { listReferencedPaths } from '../documents/documentPaths.js';
 import { documentPathSchema } from '../documents/documentSchema.js';
 import { SCHEMA_BY_COLLECTION } from '../storage/collections.js';
 import { countSchema, timestampSchema } from '../storage/fieldSchemas.js';
 import { createBackupError } from './backupErrors.js';
 import { BACKUP_COLLECTIONS, collectBackupRecords } from './backupRecords.js';
-import { listReferencedPaths } from './recordPaths.js';
 
 const PATH_FIELD_PATTERN = /paths?(\.\d+)?$/i;
 

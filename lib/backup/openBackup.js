@@ -1,6 +1,6 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { assertFreeSpace } from '../storage/freeSpace.js';
-import { assertNotCancelled, createBackupError, rethrowAs } from './backupErrors.js';
+import { throwIfAborted, createBackupError, rethrowAs } from './backupErrors.js';
 import { calculateTotalBytes, createChunkReader, listChunkRanges } from './chunks.js';
 import { readHeader, requireKey } from './header.js';
 import { decodeManifest } from './manifest.js';
@@ -20,7 +20,7 @@ export async function pickBackupFile({ files, pickers }, { signal } = {}) {
   try {
     const header = await readHeader(files, uri);
     await assertFreeSpace(files, header.totalBytes);
-    assertNotCancelled(signal);
+    throwIfAborted(signal);
   } catch (error) {
     await files.deleteTemporaryFile(uri);
     throw error;

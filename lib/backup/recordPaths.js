@@ -1,15 +1,6 @@
 // `records` maps a collection name to an array of records, as in a manifest.
 import memoize from 'lodash/memoize.js';
-import {
-  createDocumentPath,
-  listDocumentPaths,
-  listDraftPaths,
-} from '../documents/documentPaths.js';
-
-export function listReferencedPaths({ documents, drafts }) {
-  // A draft that edits a saved scan references the pages of that scan.
-  return [...new Set([...documents.flatMap(listDocumentPaths), ...drafts.flatMap(listDraftPaths)])];
-}
+import { createDocumentPath } from '../documents/documentPaths.js';
 
 function renameDocumentPaths(documentRecord, getNewPath) {
   const { filePath, pagePaths, thumbnailPath } = documentRecord;

@@ -1,9 +1,8 @@
 import max from 'lodash/max.js';
-import { runWithFileRollback } from '../documents/documentFiles.js';
 import { selectSettings } from '../settings/settings.js';
-import { putRecord, removeRecord } from '../storage/changeSet.js';
+import { putRecord, removeAllRecords } from '../storage/changeSet.js';
+import { runWithFileRollback } from '../storage/fileRollback.js';
 import { assertFreeSpace } from '../storage/freeSpace.js';
-import { listRecords } from '../storage/selectors.js';
 import { rethrowAs } from './backupErrors.js';
 import { BACKUP_COLLECTIONS } from './backupRecords.js';
 import { listChunkRanges } from './chunks.js';
@@ -11,7 +10,7 @@ import { openBackup } from './openBackup.js';
 import { createPathRenamer, renameRecordPaths } from './recordPaths.js';
 import { storeConfirmedCode } from './storedRecoveryCode.js';
 
-// The disclaimer was accepted on the device that made the backup.
+/** `disclaimerAccepted` is true because the user accepted it on the device that made the backup. */
 function mergeSettings(state, { records, createdAt }) {
   const currentSettings = selectSettings(state);
   const [backupSettings] = records.settings;
@@ -25,10 +24,10 @@ function mergeSettings(state, { records, createdAt }) {
 
 function replaceAllRecords(state, { records, createdAt }) {
   const newRecords = { ...records, settings: [mergeSettings(state, { records, createdAt })] };
-  return BACKUP_COLLECTIONS.flatMap((collection) => [
-    ...listRecords(state[collection]).map((record) => removeRecord(collection, record)),
-    ...newRecords[collection].map((record) => putRecord(collection, record)),
-  ]);
+  const insertions = BACKUP_COLLECTIONS.flatMap((collection) =>
+    newRecords[collection].map((record) => putRecord(collection, record)),
+  );
+  return [...removeAllRecords(state, BACKUP_COLLECTIONS), ...insertions];
 }
 
 async function extractFile(files, { path, sizeBytes }, readChunk) {
@@ -39,7 +38,7 @@ async function extractFile(files, { path, sizeBytes }, readChunk) {
   }
 }
 
-// It follows the commit: otherwise a failed restore could change the code of later backups unnoticed.
+/** Runs after the commit, so that a failed restore cannot change the code of later backups. */
 async function adoptRecoveryCode(services, recoveryCode) {
   try {
     await storeConfirmedCode(services, recoveryCode);

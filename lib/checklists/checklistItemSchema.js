@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import { notificationOffsetDaysSchema } from '../reminders/reminderSchema.js';
-import { collapseWhitespace } from '../search/textMatching.js';
 import {
   createRequiredTextSchema,
   flagSchema,
@@ -9,6 +8,7 @@ import {
   optionalDateSchema,
   optionalIdSchema,
 } from '../storage/fieldSchemas.js';
+import { collapseWhitespace } from '../text/collapseWhitespace.js';
 
 export const checklistItemSchema = v.object({
   id: idSchema,

@@ -1,6 +1,6 @@
 import partition from 'lodash/partition.js';
-import { collapseWhitespace } from '../search/textMatching.js';
 import { MAX_LINE_LENGTH } from '../storage/fieldSchemas.js';
+import { collapseWhitespace } from '../text/collapseWhitespace.js';
 
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 

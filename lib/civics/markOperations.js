@@ -1,11 +1,10 @@
-import { putRecord, removeRecord } from '../storage/changeSet.js';
+import { putRecord, removeRecord, selectPreviousRecord } from '../storage/changeSet.js';
 import { selectRecord, selectRecords } from '../storage/selectors.js';
 import { SAVED_QUIZ_MODES } from './civicsSchemas.js';
 import { formatMemoryStateId, getNextMemoryState } from './memoryStates.js';
 import { listVersionResults, MAX_RESULT_COUNT } from './quizResults.js';
 import { isQuizFinished, summarizeQuiz } from './quizzes.js';
 
-/** Updates the memory state of one question. */
 export function saveMark(state, { testVersion, questionId, isCorrect }, { timestamp }) {
   const id = formatMemoryStateId(testVersion, questionId);
   const previousMemoryState = selectRecord(state, 'memoryStates', { id });
@@ -38,10 +37,8 @@ export function saveQuizMark(state, quiz, context) {
 
 /** Returns the change set that restores `state` after `changes` are applied to it. */
 export function invertChanges(state, changes) {
-  return changes.map(({ collection, partitionId, id }) => ({
-    collection,
-    partitionId,
-    id,
-    record: selectRecord(state, collection, { id, caseId: partitionId }) ?? null,
+  return changes.map((change) => ({
+    ...change,
+    record: selectPreviousRecord(state, change) ?? null,
   }));
 }

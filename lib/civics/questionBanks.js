@@ -12,7 +12,7 @@ export function listTestQuestions({ testVersion, isSeniorTest }) {
   return isSeniorTest ? questions.filter((question) => question.isSeniorQuestion) : questions;
 }
 
-/** Every practice mode takes its questions from this function. */
+/** Returns the questions of `civicsTest` that the user's tier includes. */
 export function listPracticeQuestions(civicsTest, isPremium) {
   return listTestQuestions(civicsTest).filter((question) =>
     canPracticeQuestion(question, isPremium),

@@ -1,6 +1,6 @@
 import { putDatedRecord, removeDatedRecord } from '../reminders/linkedReminders.js';
 import { remainsSample } from '../sample/remainsSample.js';
-import { removeRecord, replaceRecord } from '../storage/changeSet.js';
+import { removeRecordIfExists, replaceRecord } from '../storage/changeSet.js';
 import { selectRecord } from '../storage/selectors.js';
 import { unlinkDocuments } from './documentLinks.js';
 import { UNKNOWN_PAGE_COUNT } from './pageCount.js';
@@ -34,10 +34,9 @@ export function saveMissingPageCount(state, { id, caseId, pageCount }, context) 
 }
 
 export function deleteDocument(state, reference) {
-  const editDraft = selectRecord(state, 'drafts', reference);
   return [
     ...removeDatedRecord(state, 'document', reference),
     ...unlinkDocuments(state, [reference]),
-    ...(editDraft ? [removeRecord('drafts', editDraft)] : []),
+    ...removeRecordIfExists(state, 'drafts', reference),
   ];
 }

@@ -20,3 +20,9 @@ export function listDraftPaths({ draftType, pages, pdf }) {
   }
   return pdf ? [pdf.path] : [...new Set(pages.flatMap((page) => [page.sourcePath, page.path]))];
 }
+
+/** Returns each path that the arrays `documents` and `drafts` reference, once. */
+export function listReferencedPaths({ documents, drafts }) {
+  // A draft that edits a saved scan references the pages of that scan.
+  return [...new Set([...documents.flatMap(listDocumentPaths), ...drafts.flatMap(listDraftPaths)])];
+}

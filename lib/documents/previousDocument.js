@@ -3,8 +3,8 @@ import { normalizeSearchText } from '../search/textMatching.js';
 import { selectRecords } from '../storage/selectors.js';
 
 /**
- * Returns the document that a new one probably renews: of the person's documents with its name, the
- * last to expire before it. Returns undefined if there is none, or if that one is archived.
+ * Returns the document that a new one probably renews: of the profile's documents with its name,
+ * the last to expire before it. Returns undefined if there is none, or if that one is archived.
  */
 export function selectPreviousDocument(state, { name, profileId, expiryDate }) {
   if (profileId === null || expiryDate === null) {

@@ -1,7 +1,7 @@
 import { normalizeIdentifier } from './normalizeIdentifier.js';
 
 // Cards and notices label the number "A", "A#", "A-Number:", "A No." or "USCIS#".
-const LABELLED_DIGITS_PATTERN = /^(?:(?:A|USCIS)(?:NUMBER|NO)?)?[#:.]*A?([\d.]+)$/;
+const LABELED_DIGITS_PATTERN = /^(?:(?:A|USCIS)(?:NUMBER|NO)?)?[#:.]*A?([\d.]+)$/;
 
 // A date or a Social Security number also has 8 or 9 digits, but in other groups.
 const OTHER_NUMBER_PATTERN = /^(\d{4}\W\d{2}\W\d{2}|\d{2,3}\W\d{2}\W\d{4})$/;
@@ -10,7 +10,7 @@ function extractDigits(text) {
   if (OTHER_NUMBER_PATTERN.test(text.trim())) {
     return '';
   }
-  const match = LABELLED_DIGITS_PATTERN.exec(normalizeIdentifier(text));
+  const match = LABELED_DIGITS_PATTERN.exec(normalizeIdentifier(text));
   return match === null ? '' : match[1].replaceAll('.', '');
 }
 

@@ -9,7 +9,7 @@ import { PERSONAL_NUMBER_RULES } from './personalNumberRules.js';
 import { RECEIPT_NUMBER_RULES } from './receiptNumberRules.js';
 import { listStoredNumberRules } from './storedNumberRules.js';
 
-// Callers import every mask from this module. Defining these here would make the rules import it.
+// The rules use these too, so defining them in this module would create an import cycle.
 export {
   maskANumber,
   maskBirthDate,

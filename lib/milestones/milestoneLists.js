@@ -44,7 +44,7 @@ function countElapsedDays(milestones) {
   );
 }
 
-/** A step is never overdue, so one whose date has passed is no longer ahead, even if planned. */
+/** A step is never overdue, so a planned one with a `date` before `today` counts as past. */
 function isPastMilestone({ type, state, date }, today) {
   return state === 'done' || (type === 'step' && date !== null && date < today);
 }

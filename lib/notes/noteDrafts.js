@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual.js';
-import { putRecord, removeRecord } from '../storage/changeSet.js';
+import { putRecord, removeRecordIfExists } from '../storage/changeSet.js';
 import { selectRecord, selectRecords } from '../storage/selectors.js';
 import { getNoteValues } from './noteSchema.js';
 
@@ -11,8 +11,7 @@ export function selectNoteDraft(state, caseId, note) {
 }
 
 export function deleteNoteDraft(state, reference) {
-  const draft = selectRecord(state, 'drafts', reference);
-  return draft === undefined ? [] : [removeRecord('drafts', draft)];
+  return removeRecordIfExists(state, 'drafts', reference);
 }
 
 /**

@@ -11,7 +11,7 @@ import { clearDanglingFields, recreateMissingCases } from './repairReferences.js
 import { repairLinkedReminders } from './repairReminders.js';
 import { createDocumentsForFiles } from './unreferencedFiles.js';
 
-// A repair can remove a record that a later one must then account for.
+// The order matters: a repair can remove a record, and the later ones resolve the references to it.
 const REPAIRS = [
   repairFileReferences,
   repairLinkedReminders,
@@ -32,7 +32,7 @@ function getOutcome(hasLostRecords, snapshot) {
   return snapshot ? 'fromSnapshot' : 'noSnapshot';
 }
 
-function countRecords(partitions, snapshotIds) {
+function countRecoveredRecords(partitions, snapshotIds) {
   const records = listRecords(partitions);
   return {
     recordCount: records.length,
@@ -72,7 +72,7 @@ export async function rebuildState(contents, services, t) {
     outcome: getOutcome(hasLostRecords, snapshot),
     snapshotCreatedAt: snapshot?.createdAt ?? null,
     countsByCollection: mapValues(state, (partitions) =>
-      countRecords(partitions, context.snapshotIds),
+      countRecoveredRecords(partitions, context.snapshotIds),
     ),
     newCaseCount: listRecords(state.cases).length - listRecords(mergedState.cases).length,
     newDocumentCount: newDocuments.length,

@@ -1,6 +1,6 @@
 // `sizeByPath` is a Map with the size in bytes of every stored document file.
-import sumBy from 'lodash/sumBy.js';
 import { listContentPaths, listDocumentPaths } from '../documents/documentPaths.js';
+import { getScanFields } from '../documents/fileFields.js';
 import { isDraftEmpty, listScanDrafts } from '../scans/scanDrafts.js';
 import { putRecord, removeRecord } from '../storage/changeSet.js';
 import { listRecords } from '../storage/selectors.js';
@@ -13,15 +13,10 @@ function repairDocument(documentRecord, sizeByPath) {
   if (documentRecord.pagePaths.length === 0) {
     return putRecord('documents', { ...documentRecord, thumbnailPath: null });
   }
-  const { thumbnailPath } = documentRecord;
-  return putRecord('documents', {
-    ...documentRecord,
-    filePath: contentPaths[0],
-    pagePaths: contentPaths,
-    thumbnailPath: sizeByPath.has(thumbnailPath) ? thumbnailPath : contentPaths[0],
-    pages: contentPaths.length,
-    sizeBytes: sumBy(contentPaths, (path) => sizeByPath.get(path)),
-  });
+  const pages = contentPaths.map((path) => ({ path, sizeBytes: sizeByPath.get(path) }));
+  const hasThumbnail = sizeByPath.has(documentRecord.thumbnailPath);
+  const thumbnailPath = hasThumbnail ? documentRecord.thumbnailPath : contentPaths[0];
+  return putRecord('documents', { ...documentRecord, ...getScanFields(pages, thumbnailPath) });
 }
 
 function repairDraft(previousDraft, sizeByPath) {

@@ -1,19 +1,12 @@
 // Each function returns the change set that resolves one kind of dangling reference in `state`.
 import mapValues from 'lodash/mapValues.js';
-import pickBy from 'lodash/pickBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import * as v from 'valibot';
 import { caseSchema } from '../cases/caseSchema.js';
 import { putRecord } from '../storage/changeSet.js';
 import { COLLECTION_NAMES } from '../storage/collections.js';
+import { clearReferences, COLLECTION_BY_REFERENCE_FIELD } from '../storage/references.js';
 import { listRecords, selectRecord } from '../storage/selectors.js';
-
-const COLLECTION_BY_OPTIONAL_FIELD = {
-  profileId: 'profiles',
-  documentId: 'documents',
-  checklistItemId: 'checklistItems',
-  sourceCaseId: 'cases',
-};
 
 /** Gives the records of a lost case a new case with its id, so that their dates stay visible. */
 export function recreateMissingCases(state, { timestamp, t }) {
@@ -37,17 +30,13 @@ export function recreateMissingCases(state, { timestamp, t }) {
 
 export function clearDanglingFields(state) {
   const idsByField = mapValues(
-    COLLECTION_BY_OPTIONAL_FIELD,
+    COLLECTION_BY_REFERENCE_FIELD,
     (collection) => new Set(listRecords(state[collection]).map(({ id }) => id)),
   );
-
+  const isDangling = (id, field) => !idsByField[field].has(id);
   return COLLECTION_NAMES.flatMap((collection) =>
-    listRecords(state[collection]).map((record) => {
-      const danglingFields = pickBy(
-        idsByField,
-        (ids, field) => record[field] && !ids.has(record[field]),
-      );
-      return putRecord(collection, { ...record, ...mapValues(danglingFields, () => null) });
-    }),
+    listRecords(state[collection]).flatMap((record) =>
+      clearReferences(collection, record, isDangling),
+    ),
   );
 }

@@ -22,7 +22,7 @@ function getTimeFields(milestone, time) {
 }
 
 /** Returns the fields of a dated record that its linked `reminder` repeats. */
-function getRecordFields({ linkedRecord, title, fireAt, done }, record) {
+function getFieldsFromReminder({ linkedRecord, title, fireAt, done }, record) {
   const { date, time } = splitDateTime(fireAt);
   const fieldsByType = {
     milestone: {
@@ -47,7 +47,7 @@ function repairReminder(reminder, record, snapshotIds) {
   const { type } = reminder.linkedRecord;
   const isReminderNewer = snapshotIds.has(record.id) && !snapshotIds.has(reminder.id);
   const currentRecord = isReminderNewer
-    ? { ...record, ...getRecordFields(reminder, record) }
+    ? { ...record, ...getFieldsFromReminder(reminder, record) }
     : record;
   const { title, date, time, done } = getDatedFields(type, currentRecord);
   if (date === null) {

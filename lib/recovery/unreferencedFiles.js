@@ -1,12 +1,12 @@
 import { JpegEmbedder } from '@cantoo/pdf-lib';
 import chunk from 'lodash/chunk.js';
 import partition from 'lodash/partition.js';
-import sumBy from 'lodash/sumBy.js';
 import * as v from 'valibot';
 import { THUMBNAIL_LONG_EDGE } from '../documents/documentFiles.js';
-import { documentSchema, JPEG_MIME_TYPE, PDF_MIME_TYPE } from '../documents/documentSchema.js';
+import { documentSchema } from '../documents/documentSchema.js';
+import { getPdfFields, getScanFields } from '../documents/fileFields.js';
 import { UNKNOWN_PAGE_COUNT } from '../documents/pageCount.js';
-import { listReferencedPaths } from '../storage/fileCleanup.js';
+import { filterUnreferencedPaths } from '../storage/fileCleanup.js';
 
 const JPEG_HEADER_BYTE_COUNT = 64 * 1024;
 // Beyond this many images, several share a document, so that the partition stays below its limit.
@@ -20,7 +20,7 @@ async function readImageSize(files, path) {
   return { width, height };
 }
 
-/** A file's name does not tell a thumbnail from a page, so its size and proportions must. */
+/** Compares the dimensions, since a thumbnail's file name has the same format as a page's. */
 function isThumbnailOf(image, page) {
   const scale = THUMBNAIL_LONG_EDGE / getLongEdge(page);
   return (
@@ -46,36 +46,24 @@ async function listPagePaths({ files, logger }, imagePaths) {
 }
 
 async function listScanFields(services, imagePaths, sizeByPath) {
-  const allPagePaths = await listPagePaths(services, imagePaths);
-  const pagesPerScan = Math.ceil(allPagePaths.length / MAX_SCAN_COUNT);
-  return chunk(allPagePaths, pagesPerScan).map((pagePaths) => ({
-    mime: JPEG_MIME_TYPE,
-    filePath: pagePaths[0],
-    pagePaths,
-    // The first page serves as the thumbnail, so that recovery writes no image.
-    thumbnailPath: pagePaths[0],
-    pages: pagePaths.length,
-    sizeBytes: sumBy(pagePaths, (path) => sizeByPath.get(path)),
-  }));
+  const pagePaths = await listPagePaths(services, imagePaths);
+  const allPages = pagePaths.map((path) => ({ path, sizeBytes: sizeByPath.get(path) }));
+  const pagesPerScan = Math.ceil(allPages.length / MAX_SCAN_COUNT);
+  // The first page serves as the thumbnail, so that recovery writes no image.
+  return chunk(allPages, pagesPerScan).map((pages) => getScanFields(pages, pages[0].path));
 }
 
 // Parsing every PDF would take minutes, so the viewer supplies each page count later.
 function listPdfFields(pdfPaths, sizeByPath) {
-  return pdfPaths.map((path) => ({
-    mime: PDF_MIME_TYPE,
-    filePath: path,
-    pagePaths: [],
-    thumbnailPath: null,
-    pages: UNKNOWN_PAGE_COUNT,
-    sizeBytes: sizeByPath.get(path),
-  }));
+  return pdfPaths.map((path) =>
+    getPdfFields({ path, sizeBytes: sizeByPath.get(path), pageCount: UNKNOWN_PAGE_COUNT }),
+  );
 }
 
 /** Returns an unassigned document for each page or PDF that no record of `state` references. */
 export async function createDocumentsForFiles(services, state, { sizeByPath, timestamp, t }) {
-  const referencedPaths = new Set(listReferencedPaths(state));
-  const paths = [...sizeByPath.keys()].filter(
-    (path) => !referencedPaths.has(path) && sizeByPath.get(path) > 0,
+  const paths = filterUnreferencedPaths(state, [...sizeByPath.keys()]).filter(
+    (path) => sizeByPath.get(path) > 0,
   );
   const [pdfPaths, imagePaths] = partition(paths, (path) => path.endsWith('.pdf'));
   const fileFields = [

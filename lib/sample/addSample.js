@@ -2,11 +2,10 @@
 // business days from today, so that no appointment falls on a weekend.
 import { addBusinessDays } from 'date-fns/addBusinessDays';
 import { parseISO } from 'date-fns/parseISO';
-import sumBy from 'lodash/sumBy.js';
 import family from '../../assets/sample/family.json' with { type: 'json' };
 import { joinDateTime, toLocalDate } from '../dates/calendarDates.js';
-import { JPEG_MIME_TYPE, PDF_MIME_TYPE } from '../documents/documentSchema.js';
 import { EXPIRY_OFFSET_DAYS } from '../documents/expiry.js';
+import { getPdfFields, getScanFields } from '../documents/fileFields.js';
 import { getDefaultOffsetDays } from '../milestones/milestoneDefaults.js';
 import { putDatedRecord } from '../reminders/linkedReminders.js';
 import { updateSettings } from '../settings/settings.js';
@@ -37,13 +36,12 @@ function createResolver({ createId, currentDateTime }) {
   };
 }
 
-function getFileFields({ fileNames, pages }, storedFileByName) {
+function getFileFields({ fileNames, pages: pageCount }, storedFileByName) {
   const storedFiles = fileNames.map((fileName) => storedFileByName[fileName]);
-  const paths = storedFiles.map(({ path }) => path);
-  const formatFields = paths[0].endsWith('.pdf')
-    ? { mime: PDF_MIME_TYPE, pages, pagePaths: [], thumbnailPath: null }
-    : { mime: JPEG_MIME_TYPE, pages: paths.length, pagePaths: paths, thumbnailPath: paths[0] };
-  return { ...formatFields, filePath: paths[0], sizeBytes: sumBy(storedFiles, 'sizeBytes') };
+  const [firstFile] = storedFiles;
+  return firstFile.path.endsWith('.pdf')
+    ? getPdfFields({ ...firstFile, pageCount })
+    : getScanFields(storedFiles, firstFile.path);
 }
 
 function putDocument(state, { entry, resolver, storedFileByName }, context) {

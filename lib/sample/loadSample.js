@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
-import { runWithFileRollback } from '../documents/documentFiles.js';
 import { createDocumentPath } from '../documents/documentPaths.js';
 import { UserFacingError } from '../errors/UserFacingError.js';
+import { runWithFileRollback } from '../storage/fileRollback.js';
 import { assertFreeSpace } from '../storage/freeSpace.js';
 import { listRecords, selectRecords } from '../storage/selectors.js';
 import { addSample, SAMPLE_FILE_NAMES } from './addSample.js';

@@ -1,18 +1,8 @@
 import { updateSettings } from '../settings/settings.js';
-import { removeRecord, replaceRecord } from '../storage/changeSet.js';
+import { removeRecord } from '../storage/changeSet.js';
 import { COLLECTION_NAMES } from '../storage/collections.js';
+import { clearReferences } from '../storage/references.js';
 import { listRecords } from '../storage/selectors.js';
-
-const REFERENCE_FIELDS = ['caseId', 'profileId', 'documentId', 'checklistItemId'];
-
-function detachRecord(collection, record, removedIds) {
-  const danglingFields = REFERENCE_FIELDS.filter((field) => removedIds.has(record[field]));
-  if (danglingFields.length === 0) {
-    return [];
-  }
-  const clearedValues = Object.fromEntries(danglingFields.map((field) => [field, null]));
-  return replaceRecord(collection, record, { ...record, ...clearedValues });
-}
 
 /** Deletes the sample records, and clears the references that other records hold to them. */
 export function removeSample(state) {
@@ -25,7 +15,7 @@ export function removeSample(state) {
   const recordChanges = entries.flatMap(({ collection, record }) =>
     removedIds.has(record.id)
       ? [removeRecord(collection, record)]
-      : detachRecord(collection, record, removedIds),
+      : clearReferences(collection, record, (id) => removedIds.has(id)),
   );
   return [...recordChanges, ...updateSettings(state, { sampleLoaded: false })];
 }

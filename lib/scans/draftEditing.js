@@ -1,12 +1,7 @@
-import sumBy from 'lodash/sumBy.js';
-import {
-  listExistingFiles,
-  runWithFileRollback,
-  storePageImage,
-  storeThumbnail,
-} from '../documents/documentFiles.js';
-import { JPEG_MIME_TYPE, PDF_MIME_TYPE } from '../documents/documentSchema.js';
+import { listExistingFiles, storePageImage, storeThumbnail } from '../documents/documentFiles.js';
+import { getPdfFields, getScanFields } from '../documents/fileFields.js';
 import { UserFacingError } from '../errors/UserFacingError.js';
+import { runWithFileRollback } from '../storage/fileRollback.js';
 import { createDraft, createPage } from './scanDrafts.js';
 import { convertDraftToDocument, ensureDraft, replacePage } from './scanOperations.js';
 
@@ -32,28 +27,6 @@ export function transformPage(services, repository, { draft, page, transform }) 
   });
 }
 
-function getPdfFields({ path, sizeBytes, pageCount }) {
-  return {
-    mime: PDF_MIME_TYPE,
-    filePath: path,
-    pagePaths: [],
-    thumbnailPath: null,
-    pages: pageCount,
-    sizeBytes,
-  };
-}
-
-function getScanFields(pages, thumbnail) {
-  return {
-    mime: JPEG_MIME_TYPE,
-    filePath: pages[0].path,
-    pagePaths: pages.map((page) => page.path),
-    thumbnailPath: thumbnail.path,
-    pages: pages.length,
-    sizeBytes: sumBy(pages, 'sizeBytes'),
-  };
-}
-
 /**
  * Saves `draft` as a document. `details` are form values, omitted for an edit of a saved scan.
  * Like `commit(operation, input)`, it resolves to whether the change was stored.
@@ -61,7 +34,7 @@ function getScanFields(pages, thumbnail) {
 export async function saveDraftAsDocument(services, commit, { draft, details }) {
   const { id, caseId, pages, pdf } = draft;
   const thumbnail = pdf ? null : await storeThumbnail(services, pages[0].path);
-  const fileFields = pdf ? getPdfFields(pdf) : getScanFields(pages, thumbnail);
+  const fileFields = pdf ? getPdfFields(pdf) : getScanFields(pages, thumbnail.path);
   const values = { ...details, ...fileFields };
   const isSaved = await commit(convertDraftToDocument, { id, caseId, values });
   if (!isSaved && thumbnail) {

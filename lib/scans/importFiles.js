@@ -1,12 +1,13 @@
-import { runWithFileRollback, storePageImage, storePdf } from '../documents/documentFiles.js';
+import { storePageImage, storePdf } from '../documents/documentFiles.js';
 import { createSizeLimitError, exceedsSizeLimit } from '../documents/documentSize.js';
 import { toDocumentName } from '../documents/fileNames.js';
 import { inspectFile } from '../documents/inspectFile.js';
 import { UserFacingError } from '../errors/UserFacingError.js';
+import { runWithFileRollback } from '../storage/fileRollback.js';
 import { createPage, insertPages, isDraftEmpty } from './scanDrafts.js';
 import { endCapture } from './scanOperations.js';
 
-/** Returns the new pages that fit in `draft`. Images decode at full size, so one at a time. */
+/** Returns the new pages that fit in `draft`. It decodes one image at a time, to limit memory. */
 async function storePages(services, { draft, pickedFiles, onProgress }, trackFile) {
   const newPages = [];
   for (const [index, { uri }] of pickedFiles.entries()) {

@@ -1,8 +1,8 @@
-// Each operation takes the `id` and `caseId` of a draft.
+// In the input of these operations, `id` and `caseId` name a draft.
 import { completeItemWithDocument } from '../checklists/checklistOperations.js';
 import { saveDocument } from '../documents/documentOperations.js';
 import { createSizeLimitError, exceedsSizeLimit } from '../documents/documentSize.js';
-import { putRecord, removeRecord } from '../storage/changeSet.js';
+import { putRecord, removeRecord, removeRecordIfExists } from '../storage/changeSet.js';
 import { requireRecord, selectRecord } from '../storage/selectors.js';
 import { insertPages, isDraftEmpty } from './scanDrafts.js';
 
@@ -51,7 +51,7 @@ export function deletePage(state, { id, caseId, pageId }) {
 }
 
 export function discardDraft(state, reference) {
-  return selectRecord(state, 'drafts', reference) ? [removeRecord('drafts', reference)] : [];
+  return removeRecordIfExists(state, 'drafts', reference);
 }
 
 /** Replaces the draft with its document, and completes the checklist item that it was made for. */

@@ -1,6 +1,7 @@
 // An excerpt is an array of `{ text, isMatch }` segments.
 import { MASK_CHARACTER } from '../identifiers/valueMasks.js';
-import { collapseWhitespace, findTermRanges } from './textMatching.js';
+import { collapseWhitespace } from '../text/collapseWhitespace.js';
+import { findTermRanges } from './textMatching.js';
 
 const MAX_EXCERPT_LENGTH = 120;
 const LEADING_CONTEXT_LENGTH = 30;

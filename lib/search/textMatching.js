@@ -3,9 +3,10 @@ import escapeRegExp from 'lodash/escapeRegExp.js';
 import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
+import { collapseWhitespace } from '../text/collapseWhitespace.js';
 import { mapRangesToSource } from '../text/sourceRanges.js';
 
-// Marks that people omit when they type "I-485", "O’Brien", "A# 123" or "1,440", then Arabic vowel
+// Marks that users omit when they type "I-485", "O’Brien", "A# 123" or "1,440", then Arabic vowel
 // signs and invisible characters. Any other punctuation must match literally.
 const IGNORED_CHARACTER_PATTERN = /[\p{Pd}\u2212_.,#'‘’ʼ\u064B-\u065F\p{Cf}]/gu;
 
@@ -18,10 +19,6 @@ function foldCharacters(text) {
 }
 
 const foldCharacter = memoize(foldCharacters);
-
-export function collapseWhitespace(text) {
-  return text.replace(/\s+/g, ' ');
-}
 
 /**
  * Converts `text` to lower case without accents or optional punctuation. A space before a digit is

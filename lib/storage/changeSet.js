@@ -1,7 +1,7 @@
 // A change set is an array of `{ collection, partitionId, id, record }`, where a null `record` is a
 // removal. Applying one is idempotent, which lets launch replay a partly applied journal.
 import groupBy from 'lodash/groupBy.js';
-import { getPartitionId, selectRecords } from './selectors.js';
+import { getPartitionId, listRecords, selectRecord, selectRecords } from './selectors.js';
 
 export function putRecord(collection, record) {
   return { collection, partitionId: getPartitionId(collection, record), id: record.id, record };
@@ -9,6 +9,18 @@ export function putRecord(collection, record) {
 
 export function removeRecord(collection, record) {
   return { ...putRecord(collection, record), record: null };
+}
+
+/** Returns the change that removes the record `reference`, or no change if it does not exist. */
+export function removeRecordIfExists(state, collection, reference) {
+  return selectRecord(state, collection, reference) ? [removeRecord(collection, reference)] : [];
+}
+
+/** Returns the changes that remove every record of `collections`. */
+export function removeAllRecords(state, collections) {
+  return collections.flatMap((collection) =>
+    listRecords(state[collection]).map((record) => removeRecord(collection, record)),
+  );
 }
 
 /**
@@ -19,6 +31,11 @@ export function replaceRecord(collection, previousRecord, record) {
   const hasMoved = previousRecord !== undefined && previousRecord.caseId !== record.caseId;
   const removals = hasMoved ? [removeRecord(collection, previousRecord)] : [];
   return [...removals, putRecord(collection, record)];
+}
+
+/** Returns the record of `state` that a change replaces or removes, or undefined. */
+export function selectPreviousRecord(state, { collection, partitionId, id }) {
+  return selectRecord(state, collection, { id, caseId: partitionId });
 }
 
 /** Returns whether `changes` both removes and puts one record, as a restore does. */

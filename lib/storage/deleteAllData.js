@@ -1,19 +1,13 @@
 import { UserFacingError } from '../errors/UserFacingError.js';
-import { removeRecord } from './changeSet.js';
+import { removeAllRecords } from './changeSet.js';
 import { COLLECTION_NAMES } from './collections.js';
 import { SECURE_KEYS } from './secureKeys.js';
-import { isStateEmpty, listRecords } from './selectors.js';
+import { isStateEmpty } from './selectors.js';
 import { deleteSnapshots } from './snapshots.js';
 import { hasStoredFile } from './storedJson.js';
 
 // This file exists from the start of a deletion to its end.
 const MARKER_PATH = 'deletion/pending.json';
-
-function removeAllRecords(state) {
-  return COLLECTION_NAMES.flatMap((collection) =>
-    listRecords(state[collection]).map((record) => removeRecord(collection, record)),
-  );
-}
 
 async function deleteRemainingData({ files, secureStorage }, { flushJournal }) {
   // Until the journal is applied, the partitions hold the records and its file is needed.
@@ -42,7 +36,7 @@ export function deleteAllData(repository, services) {
       if (!(await hasStoredFile(files, MARKER_PATH))) {
         await files.writeFile(MARKER_PATH, '{}');
       }
-      await writer.commit(removeAllRecords);
+      await writer.commit(removeAllRecords, COLLECTION_NAMES);
       await deleteRemainingData(services, writer);
     } catch (cause) {
       const hasRecords = !isStateEmpty(repository.store.getState());
@@ -54,7 +48,7 @@ export function deleteAllData(repository, services) {
   });
 }
 
-/** Completes a deletion that was interrupted after its commit, and abandons any other. */
+/** Completes a deletion interrupted after its commit, and cancels one interrupted before it. */
 export function resumeDeletion(repository, services) {
   return repository.runExclusiveTask(async (writer) => {
     if (!(await hasStoredFile(services.files, MARKER_PATH))) {

@@ -1,10 +1,13 @@
+import difference from 'lodash/difference.js';
 import {
   DOCUMENT_DIRECTORY,
   listDocumentPaths,
   listDraftPaths,
+  listReferencedPaths,
 } from '../documents/documentPaths.js';
+import { selectPreviousRecord } from './changeSet.js';
 import { JOURNAL_DIRECTORY } from './journal.js';
-import { listRecords, selectRecord } from './selectors.js';
+import { listRecords } from './selectors.js';
 
 const PATH_LISTER_BY_COLLECTION = { documents: listDocumentPaths, drafts: listDraftPaths };
 
@@ -12,26 +15,24 @@ function listRecordPaths(collection, record) {
   return record ? PATH_LISTER_BY_COLLECTION[collection](record) : [];
 }
 
-export function listReferencedPaths(state) {
-  return Object.entries(PATH_LISTER_BY_COLLECTION).flatMap(([collection, listPaths]) =>
-    listRecords(state[collection]).flatMap(listPaths),
-  );
+/** Returns the elements of `paths` that no record of `state` references. */
+export function filterUnreferencedPaths(state, paths) {
+  const records = { documents: listRecords(state.documents), drafts: listRecords(state.drafts) };
+  return difference(paths, listReferencedPaths(records));
 }
 
 async function deleteUnreferencedFiles(files, state, candidatePaths) {
   if (candidatePaths.length === 0) {
     return;
   }
-  const referencedPaths = new Set(listReferencedPaths(state));
-  for (const path of candidatePaths) {
-    if (!referencedPaths.has(path)) {
-      await files.deleteFile(path);
-    }
+  for (const path of filterUnreferencedPaths(state, candidatePaths)) {
+    await files.deleteFile(path);
   }
 }
 
-function listReleasedPaths(previousState, { collection, partitionId, id, record }) {
-  const previousRecord = selectRecord(previousState, collection, { id, caseId: partitionId });
+function listReleasedPaths(previousState, change) {
+  const { collection, record } = change;
+  const previousRecord = selectPreviousRecord(previousState, change);
   const currentPaths = listRecordPaths(collection, record);
   return listRecordPaths(collection, previousRecord).filter((path) => !currentPaths.includes(path));
 }

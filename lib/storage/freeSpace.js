@@ -9,9 +9,7 @@ export async function assertFreeSpace(files, requiredBytes) {
   if (freeBytes < requiredBytes + FREE_SPACE_MARGIN_BYTES) {
     throw new UserFacingError(
       `freeBytes=${freeBytes} is too low for requiredBytes=${requiredBytes}`,
-      {
-        messageKey: 'errors.lowStorage',
-      },
+      { messageKey: 'errors.lowStorage' },
     );
   }
 }

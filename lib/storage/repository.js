@@ -42,7 +42,7 @@ export function createRepository(services) {
   }
 
   async function loadRecords() {
-    // This writes to the disk, and the records must open on a full one.
+    // `prepareStorage` can fail on a full disk, where the records must still load.
     await services.files.prepareStorage().catch(services.logger.logError);
     try {
       unresolvedContents = await readStoredContents(services);
@@ -134,7 +134,7 @@ export function createRepository(services) {
       return () => commitListeners.delete(listener);
     },
 
-    /** Returns what the load read. iOS would not list a key without a file a second time. */
+    /** Returns the contents that `loadRecords` read. On iOS a second read omits `valuelessKeys`. */
     requireDamagedContents() {
       if (statusStore.getState() !== 'damaged') {
         throw new Error(`Cannot recover while status=${statusStore.getState()}`);

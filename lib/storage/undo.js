@@ -1,14 +1,14 @@
 import { clearMissingDocumentLink } from '../documents/clearMissingDocumentLink.js';
-import { putRecord } from './changeSet.js';
+import { putRecord, selectPreviousRecord } from './changeSet.js';
 import { selectRecord } from './selectors.js';
 
 /** Returns `{ collection, record }` for each record of `state` that `changes` removes. */
 export function listRemovedRecords(state, changes) {
   return changes
     .filter((change) => change.record === null)
-    .map(({ collection, id, partitionId }) => ({
-      collection,
-      record: selectRecord(state, collection, { id, caseId: partitionId }),
+    .map((change) => ({
+      collection: change.collection,
+      record: selectPreviousRecord(state, change),
     }))
     .filter(({ record }) => record !== undefined);
 }

@@ -1,0 +1,3 @@
+export function collapseWhitespace(text) {
+  return text.replace(/\s+/g, ' ');
+}
