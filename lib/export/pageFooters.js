@@ -23,7 +23,8 @@ const TEXT_OPTIONS = { y: 27, size: 8, lineHeight: 10, color: grayscale(0.35) };
  */
 function getFooterFrame(page) {
   const { x, y, width, height } = page.getCropBox();
-  const angle = reduceRotation(page.getRotation().angle);
+  // `reduceRotation` returns 0 for a negative angle.
+  const angle = reduceRotation((page.getRotation().angle % 360) + 360);
   const originByAngle = {
     0: [x, y],
     90: [x + width, y],

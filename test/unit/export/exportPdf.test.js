@@ -82,7 +82,7 @@ test('an unmasked export can omit its attachments', async () => {
   assert.equal(pageTexts.length, 1);
 });
 
-for (const angle of [0, 90, 180, 270]) {
+for (const angle of [0, 90, 180, 270, -90]) {
   test(`the footer is upright at the bottom of an attached page rotated by ${angle}°`, async () => {
     const { bytes } = await exportPdf(await seedRotatedAttachment(angle), UNMASKED);
 
