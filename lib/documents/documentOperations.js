@@ -5,11 +5,10 @@ import { selectRecord } from '../storage/selectors.js';
 import { unlinkDocuments } from './documentLinks.js';
 import { UNKNOWN_PAGE_COUNT } from './pageCount.js';
 
-/** Keeps unsaved page edits in the case of their document, so that they are deleted with it. */
-function moveEditDraft(state, previousRecord, { caseId }) {
+/** A draft has the `caseId` and `isSample` of the scan that it edits, so both are deleted together. */
+function updateEditDraft(state, previousRecord, { caseId, isSample }) {
   const draft = previousRecord && selectRecord(state, 'drafts', previousRecord);
-  const hasMoved = draft !== undefined && draft.caseId !== caseId;
-  return hasMoved ? replaceRecord('drafts', draft, { ...draft, caseId }) : [];
+  return draft ? replaceRecord('drafts', draft, { ...draft, caseId, isSample }) : [];
 }
 
 /** Creates or updates a document whose files are stored. `values.caseId` moves it from `caseId`. */
@@ -21,7 +20,7 @@ export function saveDocument(state, { id, caseId, values }, context) {
   const datedRecord = { type: 'document', previousRecord, record, notificationOffsetDays };
   return [
     ...putDatedRecord(state, datedRecord, context),
-    ...moveEditDraft(state, previousRecord, record),
+    ...updateEditDraft(state, previousRecord, record),
   ];
 }
 

@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import pick from 'lodash/pick.js';
+import { updateCivicsSettings } from '../../../lib/civics/civicsSettings.js';
 import { saveDocument } from '../../../lib/documents/documentOperations.js';
 import { saveNote } from '../../../lib/notes/noteOperations.js';
 import { saveReminder } from '../../../lib/reminders/reminderOperations.js';
 import { removeSample } from '../../../lib/sample/removeSample.js';
+import { openScanAsDraft } from '../../../lib/scans/draftEditing.js';
 import { createDraft } from '../../../lib/scans/scanDrafts.js';
 import { putRecord } from '../../../lib/storage/changeSet.js';
 import {
@@ -123,6 +125,26 @@ test('a sample document moved to a real case stays there', async () => {
   await repository.commit(removeSample);
 
   assertOnlyRecord(listCollection('documents'), { id, caseId: 'case-1' });
+});
+
+test('a sample document moved to a real case during an unfinished edit stays there', async () => {
+  const { repository, services, listCollection } = await seedSample({ cases: [buildCase()] });
+  const scan = listCollection('documents').find(({ mime }) => mime === 'image/jpeg');
+  await openScanAsDraft(services, repository, scan);
+  await repository.commit(saveDocument, { ...scan, values: { caseId: 'case-1', profileId: null } });
+
+  await repository.commit(removeSample);
+
+  assertOnlyRecord(listCollection('documents'), { id: scan.id, caseId: 'case-1' });
+});
+
+test('the civics settings are unlinked from a sample case', async () => {
+  const { repository, listCollection, getSampleId } = await seedSample();
+  await repository.commit(updateCivicsSettings, { sourceCaseId: getSampleId('cases') });
+
+  await repository.commit(removeSample);
+
+  assertOnlyRecord(listCollection('civicsSettings'), { sourceCaseId: null });
 });
 
 test('a standalone reminder added to a sample case becomes unassigned', async () => {
