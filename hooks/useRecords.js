@@ -24,6 +24,11 @@ export function useRecordById(collection, id) {
   return useAllRecords(collection).find((record) => record.id === id);
 }
 
+/** Returns every collection. The caller renders again after each commit. */
+export function useRecordsState() {
+  return useRecordsSelector((state) => state);
+}
+
 export function useSettings() {
   return useRecordsSelector(selectSettings);
 }

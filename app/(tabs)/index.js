@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AddCaseButton } from '../../components/cases/AddCaseButton.js';
 import { AddDocumentSheet } from '../../components/documents/AddDocumentSheet.js';
 import { UnfinishedScanBanner } from '../../components/documents/UnfinishedScanBanner.js';
 import { HomeContent } from '../../components/home/HomeContent.js';
@@ -50,11 +51,7 @@ export default function HomeRoute() {
           title={t('home.empty.title')}
           message={t('home.empty.message')}
         >
-          <Button
-            icon="plus"
-            title={t('cases.add')}
-            onPress={() => router.navigate('/cases/new')}
-          />
+          <AddCaseButton />
           <Button
             variant="secondary"
             icon="camera"

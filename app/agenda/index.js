@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AgendaListScreen } from '../../components/agenda/AgendaListScreen.js';
 import { Button } from '../../components/ui/Button.js';
@@ -6,16 +6,15 @@ import { EmptyView } from '../../components/ui/EmptyView.js';
 import { StackHeader } from '../../components/ui/StackHeader.js';
 import { useAgenda } from '../../hooks/agenda/useAgenda.js';
 import { useRouteCase } from '../../hooks/cases/useRouteCase.js';
-import { useRecord } from '../../hooks/useRecords.js';
+import { useRouteProfile } from '../../hooks/profiles/useRouteProfile.js';
 import { filterEntriesByProfile, groupEntries } from '../../lib/agenda/agendaGroups.js';
 import { useToday } from '../../providers/ClockProvider.js';
 
 export default function AgendaRoute() {
   const { t } = useTranslation();
   const router = useRouter();
-  const { profileId } = useLocalSearchParams();
   const caseRecord = useRouteCase();
-  const profile = useRecord('profiles', { id: profileId });
+  const profile = useRouteProfile();
   const entries = filterEntriesByProfile(useAgenda(caseRecord?.id), profile?.id);
   const { overdue, upcoming } = groupEntries(entries, useToday());
 

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { CaseForm } from '../../components/cases/CaseForm.js';
 import { PurchaseScreen } from '../../components/premium/PurchaseScreen.js';
 import { useCanAddCase } from '../../hooks/premium/useCanAddCase.js';
-import { useRecord } from '../../hooks/useRecords.js';
+import { useRouteProfile } from '../../hooks/profiles/useRouteProfile.js';
 import { findForm } from '../../lib/cases/forms.js';
 import { FREE_CASE_LIMIT } from '../../lib/premium/tierLimits.js';
 
 export default function NewCaseRoute() {
   const { t } = useTranslation();
-  const { profileId, formType, origin } = useLocalSearchParams();
-  const profile = useRecord('profiles', { id: profileId });
+  const { formType, origin } = useLocalSearchParams();
+  const profile = useRouteProfile();
   const canAddCase = useCanAddCase();
 
   if (!canAddCase) {

@@ -1,10 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
 import { DocumentList } from '../../components/documents/DocumentList.js';
-import { useAllRecords, useRecord } from '../../hooks/useRecords.js';
+import { useRouteProfile } from '../../hooks/profiles/useRouteProfile.js';
+import { useAllRecords } from '../../hooks/useRecords.js';
 
 export default function AllDocumentsRoute() {
-  const { profileId } = useLocalSearchParams();
-  const profile = useRecord('profiles', { id: profileId });
+  const profile = useRouteProfile();
   const documents = useAllRecords('documents');
   return <DocumentList documents={documents} initialProfileId={profile?.id} />;
 }

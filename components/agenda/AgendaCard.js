@@ -10,12 +10,12 @@ import { getRecordRoute } from '../../lib/navigation/recordRoutes.js';
 import { joinDetails } from '../../lib/text/joinDetails.js';
 import { SnoozeButton } from '../reminders/SnoozeButton.js';
 import { SampleBadge } from '../sample/SampleBadge.js';
+import { IconText } from '../ui/IconText.js';
 import { layoutStyles, Row } from '../ui/Layout.js';
 import { StripeCard } from '../ui/StripeCard.js';
 import { Text } from '../ui/Text.js';
 import { CountdownBadge } from './CountdownBadge.js';
 import { EntryDetails } from './EntryDetails.js';
-import { IconText } from './IconText.js';
 import { OpenNoticeButton } from './OpenNoticeButton.js';
 import { ToggleEntryButton } from './ToggleEntryButton.js';
 

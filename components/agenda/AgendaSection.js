@@ -1,6 +1,4 @@
-import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
-import { Button } from '../ui/Button.js';
+import { SeeAllButton } from '../navigation/SeeAllButton.js';
 import { EmptyRow } from '../ui/EmptyRow.js';
 import { Section } from '../ui/Section.js';
 import { AgendaCard } from './AgendaCard.js';
@@ -9,15 +7,8 @@ const MAX_ROW_COUNT = 5;
 
 /** The first of `entries` under a heading, with a link to the whole list at `listRoute`. */
 export function AgendaSection({ title, entries, listRoute, emptyIcon, emptyMessage, onToggle }) {
-  const { t } = useTranslation();
-  const router = useRouter();
   const seeAllButton = entries.length > MAX_ROW_COUNT && (
-    <Button
-      variant="link"
-      title={t('common.seeAll')}
-      label={t('common.seeAllNamed', { name: title })}
-      onPress={() => router.navigate(listRoute)}
-    />
+    <SeeAllButton listTitle={title} listRoute={listRoute} />
   );
 
   return (

@@ -6,7 +6,7 @@ import { useCommit } from '../../hooks/useCommit.js';
 import { completeCaseRecords, listOpenCaseRecords } from '../../lib/agenda/agendaOperations.js';
 import { useRecordsSelector } from '../../providers/RecordsProvider.js';
 import { ConfirmDialog } from '../ui/ConfirmDialog.js';
-import { IconText } from './IconText.js';
+import { IconText } from '../ui/IconText.js';
 
 /**
  * Offers to complete the open records of `caseRecord` when its status becomes `closed`. `approved`

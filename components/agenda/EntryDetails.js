@@ -3,7 +3,7 @@ import { useMaskText } from '../../hooks/identifiers/useMaskText.js';
 import { formatLocalDateTime } from '../../lib/dates/dateText.js';
 import { joinDetails } from '../../lib/text/joinDetails.js';
 import { useNotificationStatus } from '../../providers/NotificationsProvider.js';
-import { IconText } from './IconText.js';
+import { IconText } from '../ui/IconText.js';
 
 /** The location, case, person and notification state of an agenda entry. */
 export function EntryDetails({ entry }) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppLock, useAppLockState } from '../../providers/AppLockProvider.js';
-import { Logo } from '../launch/Logo.js';
 import { Banner } from '../ui/Banner.js';
 import { Button } from '../ui/Button.js';
 import { Column, layoutStyles } from '../ui/Layout.js';
+import { Logo } from '../ui/Logo.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';
 import { Text } from '../ui/Text.js';
 

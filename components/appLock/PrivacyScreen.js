@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Logo } from '../launch/Logo.js';
+import { Logo } from '../ui/Logo.js';
 import { Screen } from '../ui/Screen.js';
 
 /** What the app switcher shows while the lock is on. */

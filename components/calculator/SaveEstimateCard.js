@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAddedCase } from '../../hooks/calculator/useAddedCase.js';
+import { useSelectAddedCase } from '../../hooks/calculator/useSelectAddedCase.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { listReplacedEstimates } from '../../lib/calculator/calculatorOperations.js';
 import { formatCalendarDate } from '../../lib/dates/dateText.js';
@@ -19,7 +19,7 @@ export function SaveEstimateCard({ form, formNumber, cases, estimate }) {
   const caseId = useWatch({ control: form.control, name: 'caseId' });
   const replacedEstimates = listReplacedEstimates(useRecords('milestones', caseId), estimate);
   const hasCases = cases.length > 0;
-  useAddedCase(form, cases);
+  useSelectAddedCase(form, cases);
 
   return (
     <Card title={t('calculator.save.title')}>

@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCaseChoice } from '../../hooks/agenda/useCaseChoice.js';
+import { useCaseChoice } from '../../hooks/cases/useCaseChoice.js';
 import { getEntryTone, ICON_BY_ENTRY_TYPE } from '../../lib/agenda/entryAppearance.js';
 import { formatCalendarDate } from '../../lib/dates/dateText.js';
 import { MILESTONE_TYPES } from '../../lib/milestones/milestoneSchema.js';
 import { useToday } from '../../providers/ClockProvider.js';
-import { CaseChoiceSheet } from '../agenda/CaseChoiceSheet.js';
+import { CaseChoiceSheet } from '../cases/CaseChoiceSheet.js';
 import { ActionSheet } from '../ui/ActionSheet.js';
 import { RoundButton } from '../ui/RoundButton.js';
 

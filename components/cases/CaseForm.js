@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useFiledStatus } from '../../hooks/cases/useFiledStatus.js';
+import { useSetFiledStatus } from '../../hooks/cases/useSetFiledStatus.js';
 import { useTemplateOffer } from '../../hooks/templates/useTemplateOffer.js';
 import { useCommit } from '../../hooks/useCommit.js';
 import { useRecordId } from '../../hooks/useRecordId.js';
@@ -44,7 +44,7 @@ export function CaseForm({ caseRecord, presetValues, opensSavedCase = false }) {
   const id = useRecordId(caseRecord);
   const initialValues = caseRecord ?? { ...NEW_CASE_VALUES, ...presetValues };
   const form = useSchemaForm(caseFormSchema, initialValues);
-  useFiledStatus(form, initialValues);
+  useSetFiledStatus(form, initialValues);
   const { control } = form;
   const formType = useWatch({ control, name: 'formType' });
   const template = caseRecord ? undefined : findFormTemplate(formType);

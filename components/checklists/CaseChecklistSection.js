@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRetainedItemIds } from '../../hooks/checklists/useRetainedItemIds.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { listOpenItems, listPreviewItems } from '../../lib/checklists/checklistLists.js';
-import { CaseSection, PREVIEW_ROW_COUNT } from '../cases/CaseSection.js';
+import { PreviewSection, PREVIEW_ROW_COUNT } from '../navigation/PreviewSection.js';
 import { AddTemplateButton } from '../templates/AddTemplateButton.js';
 import { EmptyRow } from '../ui/EmptyRow.js';
 import { Column } from '../ui/Layout.js';
@@ -23,7 +23,7 @@ export function CaseChecklistSection({ caseId }) {
 
   return (
     <Column>
-      <CaseSection
+      <PreviewSection
         title={t('checklists.title')}
         count={items.length}
         emptyIcon="check-square"
@@ -47,7 +47,7 @@ export function CaseChecklistSection({ caseId }) {
             ))}
           </ListGroup>
         )}
-      </CaseSection>
+      </PreviewSection>
       {items.length === 0 && <AddTemplateButton caseId={caseId} variant="secondary" />}
     </Column>
   );

@@ -1,9 +1,10 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSelectionFeedback } from '../../hooks/checklists/useSelectionFeedback.js';
+import { StyleSheet, View } from 'react-native';
 import { useCommit } from '../../hooks/useCommit.js';
+import { useFontScale } from '../../hooks/useFontScale.js';
+import { useSelectionFeedback } from '../../hooks/useSelectionFeedback.js';
 import { toggleChecklistItem } from '../../lib/checklists/checklistOperations.js';
 import { formatDueDate } from '../../lib/checklists/dueDates.js';
 import { SPACE } from '../../lib/design/metrics.js';
@@ -34,7 +35,7 @@ export const ChecklistItemRow = memo(function ChecklistItemRow({
 }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const today = useToday();
   const commit = useCommit();
   const playSelectionFeedback = useSelectionFeedback();

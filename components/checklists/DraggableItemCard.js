@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { useChecklistItemActions } from '../../hooks/checklists/useChecklistItemActions.js';
-import { useSelectionFeedback } from '../../hooks/checklists/useSelectionFeedback.js';
+import { useSelectionFeedback } from '../../hooks/useSelectionFeedback.js';
 import { SPACE } from '../../lib/design/metrics.js';
 import { ActionSheet } from '../ui/ActionSheet.js';
 import { Card } from '../ui/Card.js';

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMaskedCaseTitle } from '../../hooks/checklists/useMaskedCaseTitle.js';
@@ -11,7 +10,7 @@ import {
   listPreviewItems,
 } from '../../lib/checklists/checklistLists.js';
 import { useToday } from '../../providers/ClockProvider.js';
-import { Button } from '../ui/Button.js';
+import { SeeAllButton } from '../navigation/SeeAllButton.js';
 import { EmptyRow } from '../ui/EmptyRow.js';
 import { ListGroup } from '../ui/ListGroup.js';
 import { Section } from '../ui/Section.js';
@@ -35,7 +34,6 @@ const OpenItemRow = memo(function OpenItemRow({ item, onToggle }) {
 /** The first open checklist items of all cases, and a link to the rest. */
 export function OpenChecklistSection() {
   const { t } = useTranslation();
-  const router = useRouter();
   const { retainedIds, retainItem } = useRetainedItemIds();
   const items = listOpenItems(useFocusedRecords('checklistItems'), retainedIds);
   const today = useToday();
@@ -55,14 +53,7 @@ export function OpenChecklistSection() {
     <Section
       title={title}
       count={items.length - countDoneItems(items)}
-      action={
-        <Button
-          variant="link"
-          title={t('common.seeAll')}
-          label={t('common.seeAllNamed', { name: title })}
-          onPress={() => router.navigate('/checklists')}
-        />
-      }
+      action={<SeeAllButton listTitle={title} listRoute="/checklists" />}
     >
       {previewItems.length > 0 && (
         <ListGroup>

@@ -1,15 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { MAX_HEADER_FONT_SCALE } from '../../lib/design/metrics.js';
 import { layoutStyles, Row } from '../ui/Layout.js';
 import { Text } from '../ui/Text.js';
-import { GuardedButton } from './LargeButton.js';
+import { GuardedButton } from './GuardedButton.js';
 
 function Prompt({ text }) {
-  return (
-    <Text maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} style={layoutStyles.centeredText}>
-      {text}
-    </Text>
-  );
+  return <Text style={layoutStyles.centeredText}>{text}</Text>;
 }
 
 export function RevealControls({ onReveal }) {

@@ -1,5 +1,4 @@
 import { makeStyles } from '@rneui/themed';
-import { usePressGuard } from '../../hooks/civics/usePressGuard.js';
 import {
   BORDER_WIDTH,
   CONTROL_HEIGHT,
@@ -34,12 +33,6 @@ export function LargeButton({ title, icon, variant = 'primary', style, ...toucha
       </Text>
     </Touchable>
   );
-}
-
-/** A `LargeButton` for the footer of a quiz, where each button replaces the previous one. */
-export function GuardedButton({ onPress, ...buttonProps }) {
-  const guardProps = usePressGuard(onPress);
-  return <LargeButton {...buttonProps} {...guardProps} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -1,8 +1,7 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useQuizResults } from '../../hooks/civics/useQuizResults.js';
 import { listChartResults } from '../../lib/civics/quizResults.js';
-import { Button } from '../ui/Button.js';
+import { SeeAllButton } from '../navigation/SeeAllButton.js';
 import { ListGroup } from '../ui/ListGroup.js';
 import { Section } from '../ui/Section.js';
 import { ResultRow } from './ResultRow.js';
@@ -12,7 +11,6 @@ const MAX_ROW_COUNT = 3;
 
 export function RecentScoresSection() {
   const { t } = useTranslation();
-  const router = useRouter();
   const results = useQuizResults();
   const chartResults = listChartResults(results);
 
@@ -22,14 +20,7 @@ export function RecentScoresSection() {
   return (
     <Section
       title={t('civics.results.recent')}
-      action={
-        <Button
-          variant="link"
-          title={t('common.seeAll')}
-          label={t('common.seeAllNamed', { name: t('civics.results.title') })}
-          onPress={() => router.navigate('/civics/results')}
-        />
-      }
+      action={<SeeAllButton listTitle={t('civics.results.title')} listRoute="/civics/results" />}
     >
       {chartResults.length > 0 && <ScoreChart results={chartResults} />}
       <ListGroup>

@@ -7,7 +7,7 @@ import { formatQuestionIds } from '../../lib/civics/questionIds.js';
 import { EmptyRow } from '../ui/EmptyRow.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';
 import { Section } from '../ui/Section.js';
-import { GuardedButton } from './LargeButton.js';
+import { GuardedButton } from './GuardedButton.js';
 import { QuestionSummary } from './QuestionSummary.js';
 import { ScoreCard } from './ScoreCard.js';
 

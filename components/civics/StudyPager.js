@@ -12,7 +12,7 @@ import { RoundButton } from '../ui/RoundButton.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';
 import { StackHeader } from '../ui/StackHeader.js';
 import { Text } from '../ui/Text.js';
-import { GuardedButton } from './LargeButton.js';
+import { GuardedButton } from './GuardedButton.js';
 import { QuestionScreen } from './QuestionScreen.js';
 import { UndoMarkButton } from './UndoMarkButton.js';
 

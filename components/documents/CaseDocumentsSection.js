@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../hooks/useRecords.js';
-import { CaseSection } from '../cases/CaseSection.js';
+import { PreviewSection } from '../navigation/PreviewSection.js';
 import { AddDocumentButton } from './AddDocumentButton.js';
 import { DocumentGrid } from './DocumentGrid.js';
 
@@ -9,7 +9,7 @@ export function CaseDocumentsSection({ caseId }) {
   const documents = useRecords('documents', caseId);
 
   return (
-    <CaseSection
+    <PreviewSection
       title={t('documents.title')}
       count={documents.length}
       emptyIcon="file-text"
@@ -18,6 +18,6 @@ export function CaseDocumentsSection({ caseId }) {
       addButton={<AddDocumentButton caseId={caseId} />}
     >
       <DocumentGrid documents={documents} rowCount={1} />
-    </CaseSection>
+    </PreviewSection>
   );
 }

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOwnerName } from '../../hooks/documents/useOwnerName.js';
 import { useMaskText } from '../../hooks/identifiers/useMaskText.js';
+import { useIsLargeText } from '../../hooks/useFontScale.js';
 import { SPACE } from '../../lib/design/metrics.js';
 import { joinDetails } from '../../lib/text/joinDetails.js';
 import { SampleBadge } from '../sample/SampleBadge.js';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
-import { useIsLargeText } from '../ui/useFontScale.js';
 import { DocumentThumbnail } from './DocumentThumbnail.js';
 import { ExpiryText } from './ExpiryText.js';
 

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMaskText } from '../../hooks/identifiers/useMaskText.js';
+import { useControlStyles } from '../../hooks/useControlStyles.js';
 import { useRecordById } from '../../hooks/useRecords.js';
 import { SPACE } from '../../lib/design/metrics.js';
 import { getRecordRoute } from '../../lib/navigation/recordRoutes.js';
@@ -11,7 +12,6 @@ import { FieldLayout } from '../forms/FieldLayout.js';
 import { Row } from '../ui/Layout.js';
 import { PickerButton } from '../ui/PickerButton.js';
 import { RoundButton } from '../ui/RoundButton.js';
-import { useControlStyles } from '../ui/useControlStyles.js';
 import { DocumentPickerSheet } from './DocumentPickerSheet.js';
 import { DocumentRow } from './DocumentRow.js';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../hooks/useRecords.js';
-import { CaseSection } from '../cases/CaseSection.js';
+import { PreviewSection } from '../navigation/PreviewSection.js';
 import { AddDocumentButton } from './AddDocumentButton.js';
 import { DocumentGrid } from './DocumentGrid.js';
 
@@ -9,7 +9,7 @@ export function ProfileDocumentsSection({ profileId }) {
   const documents = useRecords('documents').filter((record) => record.profileId === profileId);
 
   return (
-    <CaseSection
+    <PreviewSection
       title={t('documents.title')}
       count={documents.length}
       emptyIcon="file-text"
@@ -18,6 +18,6 @@ export function ProfileDocumentsSection({ profileId }) {
       addButton={<AddDocumentButton profileId={profileId} />}
     >
       <DocumentGrid documents={documents} rowCount={3} />
-    </CaseSection>
+    </PreviewSection>
   );
 }

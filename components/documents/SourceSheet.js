@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useErrorReporter } from '../../hooks/useErrorReporter.js';
-import { useServices } from '../../providers/ServicesContext.js';
+import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings.js';
 import { Banner } from '../ui/Banner.js';
 import { ListGroup } from '../ui/ListGroup.js';
 import { ListRow } from '../ui/ListRow.js';
@@ -11,12 +10,11 @@ const ICON_BY_SOURCE = { camera: 'camera', photos: 'image', file: 'file' };
 /** Chooses where pages come from. It stays open after `onSelect(source)`. */
 export function SourceSheet({ title, isCameraDenied, onSelect, onClose }) {
   const { t } = useTranslation();
-  const { links } = useServices();
-  const reportError = useErrorReporter();
+  const openSystemSettings = useOpenSystemSettings();
   const sources = isCameraDenied ? ['photos', 'file'] : ['camera', 'photos', 'file'];
   const settingsAction = {
     title: t('documents.cameraDenied.openSettings'),
-    onPress: () => links.openSystemSettings().catch(reportError),
+    onPress: openSystemSettings,
   };
 
   return (

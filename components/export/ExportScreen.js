@@ -1,8 +1,7 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useRecordsState } from '../../hooks/useRecords.js';
 import { listExportSubjects } from '../../lib/export/exportSubjects.js';
-import { useRecordsSelector } from '../../providers/RecordsProvider.js';
-import { Button } from '../ui/Button.js';
+import { AddCaseButton } from '../cases/AddCaseButton.js';
 import { EmptyView } from '../ui/EmptyView.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';
 import { StackHeader } from '../ui/StackHeader.js';
@@ -11,8 +10,7 @@ import { ExportForm } from './ExportForm.js';
 /** `subjectId` is the id of a case or a profile. It defaults to the most recently updated case. */
 export function ExportScreen({ subjectId }) {
   const { t } = useTranslation();
-  const router = useRouter();
-  const subjects = listExportSubjects(useRecordsSelector((state) => state));
+  const subjects = listExportSubjects(useRecordsState());
 
   if (subjects.length > 0) {
     return <ExportForm subjects={subjects} initialSubjectId={subjectId ?? subjects[0].record.id} />;
@@ -20,7 +18,7 @@ export function ExportScreen({ subjectId }) {
   return (
     <ScrollScreen header={<StackHeader title={t('export.title')} />}>
       <EmptyView icon="share" title={t('export.empty.title')} message={t('export.empty.message')}>
-        <Button icon="plus" title={t('cases.add')} onPress={() => router.navigate('/cases/new')} />
+        <AddCaseButton />
       </EmptyView>
     </ScrollScreen>
   );

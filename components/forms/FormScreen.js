@@ -10,7 +10,7 @@ import { SubmitButton } from './SubmitButton.js';
  * A screen that edits `form`. `onSave(values)` resolves to whether the values were stored; the
  * screen then calls `onSaved`, which defaults to going back. Leaving with unsaved edits asks first.
  */
-export function FormScreen({ form, title, subtitle, submitTitle, onSave, onSaved, children }) {
+export function FormScreen({ form, title, subtitle, onSave, onSaved, children }) {
   const goBack = useGoBack();
   const { isDirty } = useFormState({ control: form.control });
   const isSavedRef = useRef(false);
@@ -19,14 +19,14 @@ export function FormScreen({ form, title, subtitle, submitTitle, onSave, onSaved
     if (!isSavedRef.current && (await onSave(values))) {
       isSavedRef.current = true;
       const leaveScreen = onSaved ?? goBack;
-      leaveScreen(values);
+      leaveScreen();
     }
   }
 
   return (
     <ScrollScreen
       header={<StackHeader title={title} subtitle={subtitle} />}
-      footer={<SubmitButton form={form} title={submitTitle} onSubmit={saveAndLeave} />}
+      footer={<SubmitButton form={form} onSubmit={saveAndLeave} />}
     >
       {children}
       <DiscardGuard isActive={isDirty} canLeave={() => isSavedRef.current} />

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useAgenda } from '../../hooks/agenda/useAgenda.js';
 import { useToggleEntry } from '../../hooks/agenda/useToggleEntry.js';
@@ -6,8 +5,8 @@ import { groupHomeEntries } from '../../lib/home/homeSections.js';
 import { useToday } from '../../providers/ClockProvider.js';
 import { AgendaSection } from '../agenda/AgendaSection.js';
 import { BackupNotice } from '../backup/BackupNotice.js';
+import { AddCaseButton } from '../cases/AddCaseButton.js';
 import { OpenChecklistSection } from '../checklists/OpenChecklistSection.js';
-import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
 import { Section } from '../ui/Section.js';
 import { Text } from '../ui/Text.js';
@@ -16,7 +15,6 @@ import { QuickActions } from './QuickActions.js';
 
 export function HomeContent({ hasCases }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const toggleEntry = useToggleEntry();
   const { overdue, nextEntry, reminders, milestones, documents } = groupHomeEntries(
     useAgenda(),
@@ -41,11 +39,7 @@ export function HomeContent({ hasCases }) {
       {!hasCases && (
         <Card title={t('home.empty.title')}>
           <Text tone="muted">{t('home.empty.message')}</Text>
-          <Button
-            icon="plus"
-            title={t('cases.add')}
-            onPress={() => router.navigate('/cases/new')}
-          />
+          <AddCaseButton />
         </Card>
       )}
       <QuickActions />

@@ -1,8 +1,9 @@
 import { makeStyles } from '@rneui/themed';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useMaskText } from '../../hooks/identifiers/useMaskText.js';
+import { useFontScale } from '../../hooks/useFontScale.js';
 import { countDaysBetween } from '../../lib/dates/calendarDates.js';
 import { formatDateAndTime } from '../../lib/dates/dateText.js';
 import { CORNER_RADIUS, MAX_HEADER_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
@@ -53,7 +54,7 @@ export function NextDateCard({ entry, onToggle }) {
   const { t } = useTranslation();
   const router = useRouter();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const maskText = useMaskText();
   const dayCount = countDaysBetween(useToday(), entry.date);
   const { type, date, time, documentId } = entry;

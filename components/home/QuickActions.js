@@ -2,9 +2,10 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useCaseChoice } from '../../hooks/agenda/useCaseChoice.js';
+import { useCaseChoice } from '../../hooks/cases/useCaseChoice.js';
+import { useFontScale } from '../../hooks/useFontScale.js';
 import { SPACE } from '../../lib/design/metrics.js';
-import { CaseChoiceSheet } from '../agenda/CaseChoiceSheet.js';
+import { CaseChoiceSheet } from '../cases/CaseChoiceSheet.js';
 import { AddDocumentSheet } from '../documents/AddDocumentSheet.js';
 import { Card } from '../ui/Card.js';
 import { Icon } from '../ui/Icon.js';
@@ -17,7 +18,8 @@ const THREE_COLUMN_MIN_WIDTH = 350;
 const MAX_TILE_FONT_SCALE = 1.7;
 
 function ActionTile({ icon, title, onPress }) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const flexBasis = width / fontScale >= THREE_COLUMN_MIN_WIDTH ? '30%' : '45%';
   return (
     <Card aria-label={title} style={[styles.tile, { flexBasis }]} onPress={onPress}>

@@ -9,10 +9,10 @@ import { updateSettings } from '../../lib/settings/settings.js';
 import { RestoreScreen } from '../backup/RestoreScreen.js';
 import { Button } from '../ui/Button.js';
 import { Column, layoutStyles } from '../ui/Layout.js';
+import { Logo } from '../ui/Logo.js';
 import { ScrollScreen } from '../ui/ScrollScreen.js';
 import { Text } from '../ui/Text.js';
 import { Disclaimer } from './Disclaimer.js';
-import { Logo } from './Logo.js';
 
 const ACCEPTED_SETTINGS = { disclaimerAccepted: true };
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../hooks/useRecords.js';
 import { listTimelineRows, sliceCurrentRows } from '../../lib/milestones/milestoneLists.js';
 import { useToday } from '../../providers/ClockProvider.js';
-import { CaseSection, PREVIEW_ROW_COUNT } from '../cases/CaseSection.js';
+import { PreviewSection, PREVIEW_ROW_COUNT } from '../navigation/PreviewSection.js';
 import { RoundButton } from '../ui/RoundButton.js';
 import { MilestoneTimeline } from './MilestoneTimeline.js';
 
@@ -14,7 +14,7 @@ export function CaseMilestonesSection({ caseId }) {
   const listRoute = `/cases/${caseId}/milestones`;
 
   return (
-    <CaseSection
+    <PreviewSection
       title={t('milestones.title')}
       count={rows.length}
       emptyIcon="calendar"
@@ -29,6 +29,6 @@ export function CaseMilestonesSection({ caseId }) {
       }
     >
       <MilestoneTimeline rows={sliceCurrentRows(rows, PREVIEW_ROW_COUNT)} />
-    </CaseSection>
+    </PreviewSection>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useNoteDraft } from '../../hooks/notes/useNoteDraft.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { sortNotes } from '../../lib/notes/noteLists.js';
-import { CaseSection, PREVIEW_ROW_COUNT } from '../cases/CaseSection.js';
+import { PreviewSection, PREVIEW_ROW_COUNT } from '../navigation/PreviewSection.js';
 import { RoundButton } from '../ui/RoundButton.js';
 import { CaseNotesCard } from './CaseNotesCard.js';
 import { NoteCard } from './NoteCard.js';
@@ -21,7 +21,7 @@ export function CaseNotesSection({ caseId, summary }) {
   const openNewNote = () => router.navigate(`${listRoute}/new`);
 
   return (
-    <CaseSection
+    <PreviewSection
       title={t('notes.title')}
       count={notes.length + [summary, draft].filter(Boolean).length}
       emptyIcon="edit-3"
@@ -36,6 +36,6 @@ export function CaseNotesSection({ caseId, summary }) {
       {notes.slice(0, PREVIEW_ROW_COUNT).map((note) => (
         <NoteCard key={note.id} note={note} maxLineCount={MAX_LINE_COUNT} />
       ))}
-    </CaseSection>
+    </PreviewSection>
   );
 }

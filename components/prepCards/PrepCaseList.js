@@ -1,10 +1,9 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useMaskText } from '../../hooks/identifiers/useMaskText.js';
 import { useAllRecords } from '../../hooks/useRecords.js';
 import { sortCases } from '../../lib/cases/caseLists.js';
+import { AddCaseButton } from '../cases/AddCaseButton.js';
 import { SampleBadge } from '../sample/SampleBadge.js';
-import { Button } from '../ui/Button.js';
 import { EmptyView } from '../ui/EmptyView.js';
 import { ListScreen } from '../ui/ListScreen.js';
 import { StackHeader } from '../ui/StackHeader.js';
@@ -12,7 +11,6 @@ import { CasePrepCardsLink } from './CasePrepCardsLink.js';
 
 export function PrepCaseList() {
   const { t } = useTranslation();
-  const router = useRouter();
   const maskText = useMaskText();
   const cases = sortCases(useAllRecords('cases'));
   const subtitle = cases.length > 0 && t('cases.select.placeholder');
@@ -30,11 +28,7 @@ export function PrepCaseList() {
       )}
       ListEmptyComponent={
         <EmptyView icon="folder" title={t('cases.empty.title')} message={t('prepCards.noCases')}>
-          <Button
-            icon="plus"
-            title={t('cases.add')}
-            onPress={() => router.navigate('/cases/new')}
-          />
+          <AddCaseButton />
         </EmptyView>
       }
     />

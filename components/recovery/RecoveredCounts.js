@@ -1,21 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { formatRecordCount } from '../../lib/backup/backupText.js';
+import { ICON_BY_COLLECTION } from '../../lib/design/collectionIcons.js';
 import { ListGroup } from '../ui/ListGroup.js';
 import { ListRow } from '../ui/ListRow.js';
 import { Section } from '../ui/Section.js';
 import { Text } from '../ui/Text.js';
-
-const ICON_BY_COLLECTION = {
-  cases: 'folder',
-  profiles: 'users',
-  milestones: 'calendar',
-  checklistItems: 'check-square',
-  documents: 'file-text',
-  reminders: 'bell',
-  notes: 'edit-3',
-  prepCards: 'message-circle',
-  quizResults: 'award',
-};
 
 export function RecoveredCounts({ countsByCollection }) {
   const { t } = useTranslation();

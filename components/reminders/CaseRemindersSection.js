@@ -6,7 +6,7 @@ import { useToggleEntry } from '../../hooks/agenda/useToggleEntry.js';
 import { groupReminderEntries } from '../../lib/agenda/agendaGroups.js';
 import { useToday } from '../../providers/ClockProvider.js';
 import { AgendaCard } from '../agenda/AgendaCard.js';
-import { CaseSection, PREVIEW_ROW_COUNT } from '../cases/CaseSection.js';
+import { PreviewSection, PREVIEW_ROW_COUNT } from '../navigation/PreviewSection.js';
 import { EmptyRow } from '../ui/EmptyRow.js';
 import { RoundButton } from '../ui/RoundButton.js';
 
@@ -20,7 +20,7 @@ export function CaseRemindersSection({ caseId }) {
   const [milestoneEntries, otherEntries] = partition(entries, { collection: 'milestones' });
 
   return (
-    <CaseSection
+    <PreviewSection
       title={t('reminders.title')}
       count={entries.length}
       emptyIcon="bell"
@@ -43,6 +43,6 @@ export function CaseRemindersSection({ caseId }) {
           message={t('reminders.milestoneCount', { count: milestoneEntries.length })}
         />
       )}
-    </CaseSection>
+    </PreviewSection>
   );
 }

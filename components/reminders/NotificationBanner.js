@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useHasActiveReminder } from '../../hooks/reminders/useHasActiveReminder.js';
-import { useOpenSystemSettings } from '../../hooks/reminders/useOpenSystemSettings.js';
+import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings.js';
 import {
   useNotificationScheduler,
   useNotificationStatus,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useOpenSystemSettings } from '../../hooks/reminders/useOpenSystemSettings.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useErrorReporter } from '../../hooks/useErrorReporter.js';
+import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings.js';
 import { useToast } from '../../hooks/useToast.js';
 import {
   useNotificationScheduler,

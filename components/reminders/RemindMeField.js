@@ -10,8 +10,8 @@ import {
 } from '../../lib/reminders/notificationTimes.js';
 import { useCurrentDateTime } from '../../providers/ClockProvider.js';
 import { useNotificationStatus } from '../../providers/NotificationsProvider.js';
-import { IconText } from '../agenda/IconText.js';
 import { Chip } from '../ui/Chip.js';
+import { IconText } from '../ui/IconText.js';
 import { Column, Row } from '../ui/Layout.js';
 import { SwitchRow } from '../ui/SwitchRow.js';
 

@@ -1,8 +1,8 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
-import { useImageAspectRatio } from '../../hooks/documents/useImageAspectRatio.js';
-import { useLayoutSize } from '../../hooks/documents/useLayoutSize.js';
+import { useImageAspectRatio } from '../../hooks/useImageAspectRatio.js';
+import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { BORDER_WIDTH } from '../../lib/design/metrics.js';
 import { CROP_CORNERS } from '../../lib/scans/cropRect.js';
 import { StoredImage } from '../documents/StoredImage.js';

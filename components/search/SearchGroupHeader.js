@@ -1,20 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ICON_BY_COLLECTION } from '../../lib/design/collectionIcons.js';
 import { SPACE } from '../../lib/design/metrics.js';
 import { Badge } from '../ui/Badge.js';
 import { Icon } from '../ui/Icon.js';
 import { layoutStyles, Row } from '../ui/Layout.js';
 import { Text } from '../ui/Text.js';
-
-const ICON_BY_COLLECTION = {
-  cases: 'folder',
-  profiles: 'users',
-  milestones: 'calendar',
-  checklistItems: 'check-square',
-  notes: 'edit-3',
-  documents: 'file-text',
-  reminders: 'bell',
-};
 
 export function SearchGroupHeader({ collection, count }) {
   const { t } = useTranslation();

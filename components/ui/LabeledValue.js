@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale.js';
 import { Row } from './Layout.js';
 import { Text } from './Text.js';
-import { useFontScale } from './useFontScale.js';
 
 // With less room than this, the buttons wrap below the value, so that an identifier is not split.
 const MIN_VALUE_WIDTH = 130;

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useFontScale.js';
 import { SPACE } from '../../lib/design/metrics.js';
 import { Icon } from './Icon.js';
 import { IconBox } from './IconBox.js';
 import { Column } from './Layout.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
-import { useIsLargeText } from './useFontScale.js';
 
 /**
  * An icon, then a title above a subtitle and a `badge` element, then `accessory` and, on a pressable

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useControlStyles } from '../../hooks/useControlStyles.js';
 import { SPACE } from '../../lib/design/metrics.js';
 import { Icon } from './Icon.js';
 import { layoutStyles, Row } from './Layout.js';
 import { RoundButton } from './RoundButton.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
-import { useControlStyles } from './useControlStyles.js';
 
 /** Shows `valueText` like a text input and opens a picker. `onClear` adds a clear button. */
 export function PickerButton({ label, icon, valueText, placeholder, isInvalid, onPress, onClear }) {

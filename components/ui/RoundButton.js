@@ -28,6 +28,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  plain: {},
   disabled: { opacity: 0.35 },
 }));

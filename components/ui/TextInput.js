@@ -1,10 +1,10 @@
 import { Input, useTheme } from '@rneui/themed';
 import { use, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useControlStyles } from '../../hooks/useControlStyles.js';
 import { CORNER_RADIUS, SPACE } from '../../lib/design/metrics.js';
 import { TEXT_STYLES } from '../../lib/design/textStyles.js';
 import { MaxFontScaleContext } from './MaxFontScaleContext.js';
-import { useControlStyles } from './useControlStyles.js';
 
 /** `label` is the name for screen readers. Other props go to RNEUI's `Input`. */
 export function TextInput({ label, isInvalid = false, style, onFocus, onBlur, ...inputProps }) {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { invertChanges } from '../../lib/civics/markOperations.js';
-import { useServices } from '../../providers/ServicesContext.js';
 import { useAsyncAction } from '../useAsyncAction.js';
 import { useCommit } from '../useCommit.js';
+import { useSelectionFeedback } from '../useSelectionFeedback.js';
 
 /**
  * Returns `{ commitMark(operation, input, onStored), undoMark(onStored), canUndo, wasUndone }`. Both
@@ -10,7 +10,7 @@ import { useCommit } from '../useCommit.js';
  */
 export function useUndoableMark() {
   const commit = useCommit();
-  const { haptics, logger } = useServices();
+  const playSelectionFeedback = useSelectionFeedback();
   const [undoChanges, setUndoChanges] = useState(null);
   const [wasUndone, setWasUndone] = useState(false);
   const [commitUnlessPending] = useAsyncAction(async (operation, onStored) => {
@@ -29,7 +29,7 @@ export function useUndoableMark() {
     return commitUnlessPending(runOperation, () => {
       setUndoChanges(inverseChanges);
       setWasUndone(false);
-      haptics.playSelectionFeedback().catch(logger.logError);
+      playSelectionFeedback();
       onStored();
     });
   }

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { createExportModel } from '../../lib/export/exportModel.js';
 import { useCurrentDateTime } from '../../providers/ClockProvider.js';
-import { useRecordsSelector } from '../../providers/RecordsProvider.js';
+import { useRecordsState } from '../useRecords.js';
 
 /** Returns the export model of `subject`, or undefined without a subject. */
 export function useExportModel(subject, options) {
   const { t } = useTranslation();
-  const state = useRecordsSelector((currentState) => currentState);
+  const state = useRecordsState();
   const currentDateTime = useCurrentDateTime();
   return subject && createExportModel(state, { subject, options, currentDateTime, t });
 }

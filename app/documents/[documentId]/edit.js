@@ -1,11 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
 import { DocumentForm } from '../../../components/documents/DocumentForm.js';
 import { RecordGuard } from '../../../components/navigation/RecordGuard.js';
-import { useRecordById } from '../../../hooks/useRecords.js';
+import { useRouteDocument } from '../../../hooks/documents/useRouteDocument.js';
 
 export default function EditDocumentRoute() {
-  const { documentId } = useLocalSearchParams();
-  const documentRecord = useRecordById('documents', documentId);
+  const documentRecord = useRouteDocument();
   return (
     <RecordGuard record={documentRecord}>
       <DocumentForm documentRecord={documentRecord} />

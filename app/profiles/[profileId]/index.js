@@ -1,11 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
 import { RecordGuard } from '../../../components/navigation/RecordGuard.js';
 import { ProfileDetail } from '../../../components/profiles/ProfileDetail.js';
-import { useRecord } from '../../../hooks/useRecords.js';
+import { useRouteProfile } from '../../../hooks/profiles/useRouteProfile.js';
 
 export default function ProfileDetailRoute() {
-  const { profileId } = useLocalSearchParams();
-  const profile = useRecord('profiles', { id: profileId });
+  const profile = useRouteProfile();
   return (
     <RecordGuard record={profile}>
       <ProfileDetail profile={profile} />

@@ -4,7 +4,7 @@ import { hasFilingDetails } from '../../lib/cases/filingSteps.js';
 import { useToday } from '../../providers/ClockProvider.js';
 
 /** Changes the `status` of a case form from `draft` to `filed` when it gets filing details. */
-export function useFiledStatus({ control, getValues, setValue }, initialValues) {
+export function useSetFiledStatus({ control, getValues, setValue }, initialValues) {
   const today = useToday();
   const [filedDate, receiptNumber] = useWatch({ control, name: ['filedDate', 'receiptNumber'] });
   const isNewlyFiled =

@@ -1,5 +1,5 @@
 import { makeStyles } from '@rneui/themed';
-import { BORDER_WIDTH, CONTROL_HEIGHT, CORNER_RADIUS } from '../../lib/design/metrics.js';
+import { BORDER_WIDTH, CONTROL_HEIGHT, CORNER_RADIUS } from '../lib/design/metrics.js';
 
 /** Returns the border styles that text inputs and picker buttons share. */
 export const useControlStyles = makeStyles(({ colors }) => ({

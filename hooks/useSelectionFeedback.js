@@ -1,4 +1,4 @@
-import { useServices } from '../../providers/ServicesContext.js';
+import { useServices } from '../providers/ServicesContext.js';
 
 /** Returns `playSelectionFeedback()`. A haptics failure is logged, and does not stop the action. */
 export function useSelectionFeedback() {

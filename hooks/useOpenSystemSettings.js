@@ -1,5 +1,5 @@
-import { useServices } from '../../providers/ServicesContext.js';
-import { useErrorReporter } from '../useErrorReporter.js';
+import { useServices } from '../providers/ServicesContext.js';
+import { useErrorReporter } from './useErrorReporter.js';
 
 /** Returns a function that opens the app's page in the system settings. */
 export function useOpenSystemSettings() {

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { MAX_FONT_SCALE } from '../../lib/design/metrics.js';
+import { MAX_FONT_SCALE } from '../lib/design/metrics.js';
 
 // Below this window width per unit of font scale, a long word no longer fits beside an icon.
 const MIN_SCALED_WIDTH = 220;

@@ -2,7 +2,7 @@ import differenceBy from 'lodash/differenceBy.js';
 import { useEffect, useState } from 'react';
 
 /** Sets the form's `caseId` to a case that joins `cases` after the first render. */
-export function useAddedCase({ setValue }, cases) {
+export function useSelectAddedCase({ setValue }, cases) {
   const [initialCases] = useState(cases);
   const addedCaseId = differenceBy(cases, initialCases, 'id').at(-1)?.id;
 

@@ -1,6 +1,6 @@
-import { Icon } from '../ui/Icon.js';
-import { layoutStyles, Row } from '../ui/Layout.js';
-import { Text } from '../ui/Text.js';
+import { Icon } from './Icon.js';
+import { layoutStyles, Row } from './Layout.js';
+import { Text } from './Text.js';
 
 /** One line of secondary text after a small icon. */
 export function IconText({ icon, text, tone = 'muted' }) {
