@@ -52,10 +52,10 @@ export default function CasesRoute() {
   const noMatchesView = (
     <EmptyView
       icon="filter"
-      title={t('cases.filter.emptyTitle')}
-      message={t('cases.filter.emptyMessage')}
+      title={t('cases.noMatches.title')}
+      message={t('cases.noMatches.message')}
     >
-      <Button variant="secondary" title={t('cases.filter.clear')} onPress={clearFilters} />
+      <Button variant="secondary" title={t('cases.noMatches.action')} onPress={clearFilters} />
     </EmptyView>
   );
   const noCasesView = (

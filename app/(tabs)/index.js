@@ -30,7 +30,7 @@ export default function HomeRoute() {
         <TabHeader overline={formatWeekdayDate(today)} title={t('common.appName')}>
           <RoundButton
             icon="search"
-            label={t('home.search')}
+            label={t('search.title')}
             onPress={() => router.navigate('/search')}
           />
           <RoundButton

@@ -30,10 +30,7 @@ export default function AgendaRoute() {
           title={t('agenda.empty.title')}
           message={t('agenda.empty.message')}
         >
-          <Button
-            title={t('agenda.empty.showCalendar')}
-            onPress={() => router.dismissTo('/calendar')}
-          />
+          <Button title={t('agenda.empty.action')} onPress={() => router.dismissTo('/calendar')} />
         </EmptyView>
       }
     />

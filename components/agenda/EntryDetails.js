@@ -25,7 +25,9 @@ export function EntryDetails({ entry }) {
       {snoozedUntil && type !== 'reminder' && (
         <IconText
           icon="bell"
-          text={t('reminders.snooze.extraAlert', { dateTime: formatLocalDateTime(snoozedUntil) })}
+          text={t('reminders.snooze.extraNotification', {
+            dateTime: formatLocalDateTime(snoozedUntil),
+          })}
         />
       )}
       {hasSchedulingFailed && (

@@ -13,7 +13,7 @@ export function OpenNoticeButton({ documentId, name, variant = 'link' }) {
       variant={variant}
       icon="file-text"
       title={title}
-      label={t('agenda.actions.label', { action: title, name })}
+      label={t('common.actionNamed', { action: title, name })}
       onPress={() => router.navigate(getRecordRoute('documents', { id: documentId }))}
     />
   );

@@ -19,7 +19,7 @@ export function ToggleEntryButton({ entry, name, variant = 'link', onToggle }) {
       variant={variant}
       icon={icon}
       title={t(titleKey)}
-      label={t('agenda.actions.label', { action: t(titleKey), name })}
+      label={t('common.actionNamed', { action: t(titleKey), name })}
       onPress={() => onToggle(entry)}
     />
   );

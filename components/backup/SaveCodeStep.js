@@ -18,7 +18,7 @@ export function SaveCodeStep({ recoveryCode, onConfirm }) {
       header={<StackHeader title={t('backup.code.saveTitle')} />}
       footer={
         <Button
-          title={t('backup.code.continue')}
+          title={t('common.continue')}
           isDisabled={!isSaved}
           onPress={() => onConfirm(recoveryCode)}
         />

@@ -92,7 +92,7 @@ export function CalculatorForm({ rule }) {
       <Button
         variant="secondary"
         icon="external-link"
-        title={t('calculator.officialPage')}
+        title={t('officialSources.openPage')}
         onPress={() => openUrl(rule.url)}
       />
     </ScrollScreen>

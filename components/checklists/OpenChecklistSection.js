@@ -45,7 +45,7 @@ export function OpenChecklistSection() {
   if (items.length === 0) {
     return (
       <Section title={title}>
-        <EmptyRow icon="check-square" message={t('checklists.open.empty')} />
+        <EmptyRow icon="check-square" message={t('checklists.open.none')} />
       </Section>
     );
   }

@@ -56,11 +56,11 @@ export function OpenItemList() {
       ListEmptyComponent={
         <EmptyView
           icon="check-square"
-          title={t('checklists.open.emptyTitle')}
-          message={t('checklists.open.emptyInstructions')}
+          title={t('checklists.open.empty.title')}
+          message={t('checklists.open.empty.message')}
         >
           <Button
-            title={t('checklists.open.showCases')}
+            title={t('checklists.open.empty.action')}
             onPress={() => router.dismissTo('/cases')}
           />
         </EmptyView>

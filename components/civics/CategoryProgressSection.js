@@ -39,7 +39,7 @@ export function CategoryProgressSection() {
     return null;
   }
   return (
-    <Section title={t('civics.progress.bySection')}>
+    <Section title={t('civics.progress.byCategory')}>
       <ListGroup>
         {categories.map(({ category, progress }) => (
           <CategoryRow key={category} category={category} progress={progress} />

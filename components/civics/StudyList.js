@@ -56,10 +56,13 @@ export function StudyList({ initialCategory }) {
       ListEmptyComponent={
         <EmptyView
           icon="search"
-          title={t('civics.study.emptyTitle')}
-          message={t('civics.study.emptyMessage')}
+          title={t('civics.study.noMatches.title')}
+          message={t('civics.study.noMatches.message')}
         >
-          <Button title={t('civics.study.clearFilters')} onPress={() => setFilters(NO_FILTERS)} />
+          <Button
+            title={t('civics.study.noMatches.action')}
+            onPress={() => setFilters(NO_FILTERS)}
+          />
         </EmptyView>
       }
       ListFooterComponent={

@@ -17,7 +17,7 @@ export function NoticeDateOptions({ documentRecord, onSelect }) {
       <ListGroup>
         <ListRow
           icon="bell"
-          title={t('documents.noticeDates.addReminder')}
+          title={t('reminders.add')}
           onPress={() => onSelect(`/reminders/new?documentId=${id}`)}
         />
       </ListGroup>

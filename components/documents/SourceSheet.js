@@ -13,7 +13,7 @@ export function SourceSheet({ title, isCameraDenied, onSelect, onClose }) {
   const openSystemSettings = useOpenSystemSettings();
   const sources = isCameraDenied ? ['photos', 'file'] : ['camera', 'photos', 'file'];
   const settingsAction = {
-    title: t('documents.cameraDenied.openSettings'),
+    title: t('common.openSystemSettings'),
     onPress: openSystemSettings,
   };
 

@@ -50,12 +50,12 @@ export function QuickActions() {
       />
       <ActionTile
         icon="edit-3"
-        title={t('home.actions.addNote')}
+        title={t('notes.add')}
         onPress={() => openInCase((caseId) => `/cases/${caseId}/notes/new`)}
       />
       <ActionTile
         icon="camera"
-        title={t('home.actions.addDocument')}
+        title={t('documents.add')}
         onPress={() => setIsAddingDocument(true)}
       />
       <ActionTile

@@ -52,7 +52,7 @@ export function FirstLaunchScreen() {
         </Text>
         <Button
           variant="link"
-          title={t('launch.restore')}
+          title={t('backup.restore.title')}
           isDisabled={isLoadingSample}
           onPress={() => setIsRestoring(true)}
         />

@@ -52,7 +52,7 @@ export function MilestoneCard({ milestone, status, elapsedDays, isNext, onToggle
           )}
         </Touchable>
         <Checkbox
-          label={t('agenda.actions.label', { action: t('common.done'), name })}
+          label={t('common.actionNamed', { action: t('common.done'), name })}
           isChecked={status.isDone}
           style={styles.checkbox}
           onPress={() => onToggle(milestone)}

@@ -18,7 +18,7 @@ export function ResumedDraftBanner({ onDiscard }) {
         <ConfirmDialog
           title={t('notes.draft.discardQuestion')}
           message={t('notes.draft.discardMessage')}
-          confirmTitle={t('notes.draft.discardConfirm')}
+          confirmTitle={t('common.discard')}
           onConfirm={onDiscard}
           onClose={() => setIsConfirming(false)}
         />

@@ -9,12 +9,12 @@ export function InterviewPrepSection() {
   const { t } = useTranslation();
   const router = useRouter();
   return (
-    <Section title={t('prep.interviewTitle')}>
+    <Section title={t('prepCards.section.title')}>
       <ListGroup>
         <ListRow
           icon="message-square"
           title={t('prepCards.title')}
-          subtitle={t('prep.interviewHint')}
+          subtitle={t('prepCards.section.hint')}
           onPress={() => router.navigate('/prep-cards')}
         />
       </ListGroup>

@@ -21,7 +21,7 @@ function CardButton({ card, title, icon, onPress }) {
       variant="link"
       icon={icon}
       title={title}
-      label={t('prepCards.actionLabel', { action: title, question: card.question })}
+      label={t('common.actionNamed', { action: title, name: card.question })}
       onPress={onPress}
     />
   );
@@ -50,7 +50,7 @@ export const PrepCard = memo(function PrepCard({ card }) {
         </Column>
         <RoundButton
           icon="edit-2"
-          label={t('prepCards.actionLabel', { action: t('prepCards.edit'), question })}
+          label={t('common.actionNamed', { action: t('prepCards.edit'), name: question })}
           onPress={() => router.navigate(`/cases/${caseId}/prep-cards/${id}`)}
         />
       </Row>

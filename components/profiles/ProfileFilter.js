@@ -18,7 +18,7 @@ export function ProfileFilter({ profileId, onChange }) {
   return (
     <FilterChips
       label={t('profiles.filter.label')}
-      options={[{ value: null, label: t('profiles.filter.everyone') }, ...profileOptions]}
+      options={[{ value: null, label: t('profiles.filter.all') }, ...profileOptions]}
       value={profileId}
       onChange={onChange}
     />

@@ -20,7 +20,7 @@ export function ProfileForm({ profile }) {
       title={t(profile ? 'profiles.edit' : 'profiles.new')}
       onSave={saveValues}
     >
-      <Card title={t('profiles.groups.person')}>
+      <Card title={t('profiles.groups.profile')}>
         <ProfileNameFields control={control} />
       </Card>
       <Card title={t('profiles.groups.details')}>

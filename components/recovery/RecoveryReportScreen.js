@@ -31,9 +31,7 @@ export function RecoveryReportScreen({ report, isOpening, onContinue }) {
 
   return (
     <ScrollScreen
-      footer={
-        <Button title={t('storage.report.continue')} isBusy={isOpening} onPress={onContinue} />
-      }
+      footer={<Button title={t('common.continue')} isBusy={isOpening} onPress={onContinue} />}
     >
       <Column gap="md" style={styles.summary}>
         <Text role="heading" variant="title">

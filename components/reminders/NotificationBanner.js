@@ -23,14 +23,14 @@ export function NotificationBanner() {
     // Restored reminders can precede the first prompt, and iOS has no setting to open before it.
     const action =
       permission === 'denied'
-        ? { title: t('reminders.alertsOff.openSettings'), onPress: openSystemSettings }
-        : { title: t('reminders.alertsOff.turnOn'), onPress: scheduler.requestPermission };
+        ? { title: t('common.openSystemSettings'), onPress: openSystemSettings }
+        : { title: t('reminders.notificationsOff.turnOn'), onPress: scheduler.requestPermission };
     return (
       <Banner
         tone="warning"
         icon="bell-off"
-        title={t('reminders.alertsOff.title')}
-        message={t('reminders.alertsOff.message')}
+        title={t('reminders.notificationsOff.title')}
+        message={t('reminders.notificationsOff.message')}
         action={action}
       />
     );

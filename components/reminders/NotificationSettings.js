@@ -38,7 +38,7 @@ export function NotificationSettings() {
           <ListRow
             icon="bell-off"
             tone="warning"
-            title={t('reminders.alertsOff.title')}
+            title={t('reminders.notificationsOff.title')}
             subtitle={t('reminders.settings.allow')}
             trailingIcon="external-link"
             onPress={openSystemSettings}

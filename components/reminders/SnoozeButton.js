@@ -38,7 +38,7 @@ export function SnoozeButton({ entry, name }) {
         variant="link"
         icon="moon"
         title={title}
-        label={t('agenda.actions.label', { action: title, name })}
+        label={t('common.actionNamed', { action: title, name })}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <SnoozeSheet entry={entry} onClose={() => setIsOpen(false)} />}

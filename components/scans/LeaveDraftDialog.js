@@ -15,7 +15,7 @@ export function LeaveDraftDialog({ isEdit, onKeep, onDiscard, onClose }) {
     <ConfirmDialog
       title={t('documents.leave.title')}
       message={t(isEdit ? 'documents.leave.editMessage' : 'documents.leave.newMessage')}
-      confirmTitle={t('documents.leave.discard')}
+      confirmTitle={t('common.discard')}
       cancelTitle={t('forms.discard.cancel')}
       onConfirm={onDiscard}
       onClose={onClose}

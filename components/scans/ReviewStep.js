@@ -85,7 +85,7 @@ export function ReviewStep({ draft, savedDocument, pageIndex, onSelectPage, onCr
         onPress={() => captureFrom('camera')}
       />
       <Button
-        title={t(savedDocument ? 'common.save' : 'documents.review.continue')}
+        title={t(savedDocument ? 'common.save' : 'common.continue')}
         isDisabled={isBusy}
         style={styles.growing}
         onPress={savedDocument ? () => runTask(() => saveAsDocument()) : onNext}

@@ -19,14 +19,17 @@ function formatRecordDetail(collection, record, t) {
     case 'notes':
       return record.date && formatCalendarDate(record.date);
     case 'checklistItems':
-      return record.dueDate && t('search.due', { date: formatCalendarDate(record.dueDate) });
+      return (
+        record.dueDate &&
+        t('checklists.due.scheduled', { date: formatCalendarDate(record.dueDate) })
+      );
     case 'documents':
       return t(`documents.types.${record.type}`);
     case 'reminders':
       // The `fireAt` of a repeating reminder is its first occurrence, not its next one.
       return record.repeat === 'none'
         ? formatLocalDateTime(record.fireAt)
-        : t(`search.repeats.${record.repeat}`);
+        : t(`reminders.repeats.${record.repeat}`);
     default:
       return null;
   }
@@ -53,7 +56,7 @@ export function SearchResultDetails({ collection, record }) {
       )}
       {collection === 'cases' && <CaseStatusBadge status={record.status} />}
       {isDone && <Badge tone="success" icon="check" text={t('common.done')} />}
-      {record.isArchived && <Badge icon="archive" text={t('search.archived')} />}
+      {record.isArchived && <Badge icon="archive" text={t('documents.expiry.archived')} />}
       <SampleBadge record={record} />
     </Row>
   );

@@ -11,7 +11,7 @@ export function TemplateNotice({ template }) {
       tone="neutral"
       title={t('templates.notice.title')}
       message={t('templates.notice.message', { description: template.description })}
-      action={{ title: t('templates.notice.openPage'), onPress: () => openUrl(template.url) }}
+      action={{ title: t('officialSources.openPage'), onPress: () => openUrl(template.url) }}
     />
   );
 }

@@ -21,7 +21,7 @@ export function useCommitWithReminder() {
   async function enableNotifications() {
     const { permission, hasFailed } = await scheduler.requestPermission();
     if (permission === 'denied') {
-      showToast({ message: t('reminders.alertsOff.saved'), tone: 'warning' });
+      showToast({ message: t('reminders.notificationsOff.saved'), tone: 'warning' });
     } else if (hasFailed) {
       showToast({ message: t('reminders.failure.saved'), tone: 'danger' });
     }

@@ -37,11 +37,11 @@ export default function QuizResultsRoute() {
       ListEmptyComponent={
         <EmptyView
           icon="bar-chart-2"
-          title={t('civics.results.emptyTitle')}
-          message={t('civics.results.emptyMessage')}
+          title={t('civics.results.empty.title')}
+          message={t('civics.results.empty.message')}
         >
           <Button
-            title={t('civics.results.startQuiz')}
+            title={t('civics.results.empty.action')}
             onPress={() => router.navigate('/civics/quiz')}
           />
         </EmptyView>

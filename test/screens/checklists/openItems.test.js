@@ -76,7 +76,7 @@ test('a sample item has a badge', async () => {
 test('the empty list leads to the cases', async () => {
   await renderItems('/checklists', []);
 
-  await pressButton('Go to cases');
+  await pressButton('Go to Cases');
 
   expect(screen).toHavePathname('/cases');
 });

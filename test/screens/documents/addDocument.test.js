@@ -42,7 +42,7 @@ test('the camera explanation links to the system settings', async () => {
   pickers.setCameraAllowed(false);
   await pressButton('Scan');
 
-  await pressButton('Open settings');
+  await pressButton('Open phone settings');
 
   expect(links.openedUrls).toEqual(['app-settings:']);
 });
