@@ -1,1 +1,5 @@
-export { OpenItemList as default } from '../components/checklists/OpenItemList.js';
+import { OpenItemList } from '../components/checklists/OpenItemList.js';
+
+export default function OpenItemsRoute() {
+  return <OpenItemList />;
+}

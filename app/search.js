@@ -1,1 +1,5 @@
-export { SearchScreen as default } from '../components/search/SearchScreen.js';
+import { SearchScreen } from '../components/search/SearchScreen.js';
+
+export default function SearchRoute() {
+  return <SearchScreen />;
+}

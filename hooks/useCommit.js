@@ -12,7 +12,7 @@ export function useCommit() {
   const reportError = useErrorReporter();
 
   return async (operation, input) => {
-    // An earlier "nothing was saved" must not outlast a successful retry.
+    // The error toast of a failed commit must not remain after a successful retry.
     if (overlayStore.getState().toast?.tone === 'danger') {
       overlayStore.setState({ toast: null });
     }

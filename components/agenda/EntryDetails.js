@@ -5,7 +5,7 @@ import { joinDetails } from '../../lib/text/joinDetails.js';
 import { useNotificationStatus } from '../../providers/NotificationsProvider.js';
 import { IconText } from '../ui/IconText.js';
 
-/** The location, case, person and notification state of an agenda entry. */
+/** The location, case, profile and notification state of an agenda entry. */
 export function EntryDetails({ entry }) {
   const { t } = useTranslation();
   const maskText = useMaskText();

@@ -8,7 +8,7 @@ import { updateSettings } from '../../lib/settings/settings.js';
 import { useRecordsSelector } from '../../providers/RecordsProvider.js';
 import { Banner } from '../ui/Banner.js';
 
-/** It stays after a backup until dismissed, since a created file may not have been saved. */
+/** Stays visible after a backup until dismissed, since the user may not have saved the file. */
 export function BackupNotice() {
   const { t } = useTranslation();
   const router = useRouter();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { addCalendarMonths, getStartOfMonth } from '../../lib/dates/calendarDates.js';
+import { moveSelectionByMonths } from '../../lib/calendar/monthSelection.js';
 import { formatMonth } from '../../lib/dates/dateText.js';
 import { MAX_HEADER_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
 import { useToday } from '../../providers/ClockProvider.js';
@@ -20,8 +20,7 @@ export function MonthHeader({ selectedDate, onSelect }) {
   const month = formatMonth(selectedDate);
 
   function moveByMonths(monthCount) {
-    const startDate = addCalendarMonths(getStartOfMonth(selectedDate), monthCount);
-    onSelect(startDate === getStartOfMonth(today) ? today : startDate);
+    onSelect(moveSelectionByMonths(selectedDate, monthCount, today));
   }
 
   return (

@@ -52,7 +52,7 @@ export function CaseDetail({ caseRecord }) {
       <CaseChecklistSection caseId={caseId} />
       <CaseDocumentsSection caseId={caseId} />
       <CaseRemindersSection caseId={caseId} />
-      <CaseNotesSection caseId={caseId} summary={caseRecord.notes} />
+      <CaseNotesSection caseId={caseId} caseNotes={caseRecord.notes} />
       <CaseCivicsLink caseId={caseId} />
       <CasePrepCardsLink caseId={caseId} title={t('prepCards.title')} />
       <ExportButton caseId={caseId} />

@@ -19,7 +19,7 @@ import { Touchable } from '../ui/Touchable.js';
 import { DueDateBadge } from './DueDateBadge.js';
 import { LinkedDocumentButton } from './LinkedDocumentButton.js';
 
-// With less room than this, the thumbnail wraps below the text, so that words are not split.
+// Below this width, the thumbnail wraps below the text, so that words are not split.
 const MIN_TEXT_WIDTH = 110;
 
 /**

@@ -1,11 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { listLearnerCases } from '../../lib/civics/testSelection.js';
-import { SPACE } from '../../lib/design/metrics.js';
 import { useRecordsSelector } from '../../providers/RecordsProvider.js';
-import { Card } from '../ui/Card.js';
-import { ListRow } from '../ui/ListRow.js';
+import { LinkCard } from '../ui/LinkCard.js';
 
 /** Links the learner's N-400 to the Prep tab. A relative's N-400 can have another test version. */
 export function CaseCivicsLink({ caseId }) {
@@ -19,15 +16,11 @@ export function CaseCivicsLink({ caseId }) {
     return null;
   }
   return (
-    <Card style={styles.card}>
-      <ListRow
-        icon="book-open"
-        title={t('civics.title')}
-        subtitle={t('civics.caseHint')}
-        onPress={() => router.dismissTo('/prep')}
-      />
-    </Card>
+    <LinkCard
+      icon="book-open"
+      title={t('civics.title')}
+      subtitle={t('civics.caseHint')}
+      onPress={() => router.dismissTo('/prep')}
+    />
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingVertical: SPACE.xs } });

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { ICON_BY_ENTRY_TYPE } from '../../lib/agenda/entryAppearance.js';
 import { ListGroup } from '../ui/ListGroup.js';
 import { ListRow } from '../ui/ListRow.js';
 
-const ICON_BY_MILESTONE_TYPE = { appointment: 'calendar', interview: 'users', deadline: 'clock' };
+const NOTICE_DATE_TYPES = ['appointment', 'interview', 'deadline'];
 
 /**
  * `onSelect(route)` receives the route of a new milestone that links to `documentRecord`. A milestone
@@ -25,10 +26,10 @@ export function NoticeDateOptions({ documentRecord, onSelect }) {
   }
   return (
     <ListGroup>
-      {Object.entries(ICON_BY_MILESTONE_TYPE).map(([type, icon]) => (
+      {NOTICE_DATE_TYPES.map((type) => (
         <ListRow
           key={type}
-          icon={icon}
+          icon={ICON_BY_ENTRY_TYPE[type]}
           title={t(`documents.noticeDates.types.${type}`)}
           onPress={() => onSelect(`/cases/${caseId}/milestones/new?type=${type}&documentId=${id}`)}
         />

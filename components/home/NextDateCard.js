@@ -20,7 +20,7 @@ import { Touchable } from '../ui/Touchable.js';
 
 const COUNTDOWN_SIZE = 84;
 
-// With less room than this at the default text size, the title moves below the countdown.
+// Below this width at the default text size, the title moves below the countdown.
 const MIN_TITLE_WIDTH = 140;
 
 function Countdown({ dayCount }) {

@@ -4,8 +4,8 @@ import { Card } from '../ui/Card.js';
 import { Column } from '../ui/Layout.js';
 import { Text } from '../ui/Text.js';
 
-/** Shows `summary`, the case's own `notes` field, and opens the case form that edits it. */
-export function CaseNotesCard({ caseId, summary, maxLineCount }) {
+/** Shows the `notes` field of a case, and opens the case form that edits it. */
+export function CaseNotesCard({ caseId, caseNotes, maxLineCount }) {
   const { t } = useTranslation();
   const router = useRouter();
   return (
@@ -14,7 +14,7 @@ export function CaseNotesCard({ caseId, summary, maxLineCount }) {
         <Text variant="label" tone="muted">
           {t('cases.fields.notes')}
         </Text>
-        <Text numberOfLines={maxLineCount}>{summary}</Text>
+        <Text numberOfLines={maxLineCount}>{caseNotes}</Text>
       </Column>
     </Card>
   );

@@ -11,8 +11,8 @@ import { NoteDraftCard } from './NoteDraftCard.js';
 
 const MAX_LINE_COUNT = 4;
 
-/** `summary` is the case's own `notes` field. */
-export function CaseNotesSection({ caseId, summary }) {
+/** `caseNotes` is the case's own `notes` field. */
+export function CaseNotesSection({ caseId, caseNotes }) {
   const { t } = useTranslation();
   const router = useRouter();
   const notes = sortNotes(useRecords('notes', caseId));
@@ -23,14 +23,14 @@ export function CaseNotesSection({ caseId, summary }) {
   return (
     <PreviewSection
       title={t('notes.title')}
-      count={notes.length + [summary, draft].filter(Boolean).length}
+      count={notes.length + [caseNotes, draft].filter(Boolean).length}
       emptyIcon="edit-3"
       emptyMessage={t('notes.empty.message')}
       listRoute={listRoute}
       addButton={<RoundButton icon="plus" label={t('notes.add')} onPress={openNewNote} />}
     >
-      {summary !== '' && (
-        <CaseNotesCard caseId={caseId} summary={summary} maxLineCount={MAX_LINE_COUNT} />
+      {caseNotes !== '' && (
+        <CaseNotesCard caseId={caseId} caseNotes={caseNotes} maxLineCount={MAX_LINE_COUNT} />
       )}
       {draft && <NoteDraftCard draft={draft} onPress={openNewNote} />}
       {notes.slice(0, PREVIEW_ROW_COUNT).map((note) => (

@@ -19,7 +19,7 @@ const MAX_LINE_COUNT = 12;
 export function NoteList({ caseRecord }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { id: caseId, notes: summary } = caseRecord;
+  const { id: caseId, notes: caseNotes } = caseRecord;
   const notes = sortNotes(useRecords('notes', caseId));
   const draft = useNoteDraft(caseId);
   const [selectedType, setSelectedType] = useState(null);
@@ -37,7 +37,7 @@ export function NoteList({ caseRecord }) {
       renderItem={({ item }) => <NoteCard note={item} maxLineCount={MAX_LINE_COUNT} />}
       ListHeaderComponent={
         <Column>
-          {summary !== '' && <CaseNotesCard caseId={caseId} summary={summary} />}
+          {caseNotes !== '' && <CaseNotesCard caseId={caseId} caseNotes={caseNotes} />}
           {draft && <NoteDraftCard draft={draft} onPress={openNewNote} />}
           {types.length > 1 && (
             <FilterChips
@@ -50,7 +50,7 @@ export function NoteList({ caseRecord }) {
         </Column>
       }
       ListEmptyComponent={
-        summary === '' && !draft ? (
+        caseNotes === '' && !draft ? (
           <EmptyView
             icon="edit-3"
             title={t('notes.empty.title')}

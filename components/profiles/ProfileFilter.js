@@ -3,7 +3,7 @@ import { useMaskText } from '../../hooks/identifiers/useMaskText.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { FilterChips } from '../ui/FilterChips.js';
 
-/** Chooses one profile id, or null for everyone. `useProfileFilter` holds the value. */
+/** Chooses one profile id, or null for all profiles. `useProfileFilter` holds the value. */
 export function ProfileFilter({ profileId, onChange }) {
   const { t } = useTranslation();
   const maskText = useMaskText();

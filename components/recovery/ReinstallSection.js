@@ -4,7 +4,10 @@ import { ListGroup } from '../ui/ListGroup.js';
 import { Section } from '../ui/Section.js';
 import { Text } from '../ui/Text.js';
 
-/** For a store that a restore cannot write to. An uninstall can delete the recovery code. */
+/**
+ * Explains reinstalling, for storage that a restore cannot write to. It offers the recovery code
+ * first, since an uninstall can delete it.
+ */
 export function ReinstallSection() {
   const { t } = useTranslation();
   return (

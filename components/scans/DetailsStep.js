@@ -29,7 +29,7 @@ export function DetailsStep({ draft, form }) {
 
   async function saveAndConfirm(details) {
     const isSaved = await saveAsDocument(details);
-    // A warning that alerts are off matters more than the confirmation.
+    // The confirmation must not replace a toast that says a notification was not scheduled.
     const hasWarning = WARNING_TONES.includes(overlayStore.getState().toast?.tone);
     const hasNextStep =
       shouldOfferDate(draft, details) ||

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { useOwnerName } from '../../hooks/documents/useOwnerName.js';
 import { useMaskText } from '../../hooks/identifiers/useMaskText.js';
-import { useRecord } from '../../hooks/useRecords.js';
 import { formatCalendarDate, formatLocalDateTime } from '../../lib/dates/dateText.js';
-import { selectRecord } from '../../lib/storage/selectors.js';
 import { joinDetails } from '../../lib/text/joinDetails.js';
-import { useRecordsSelector } from '../../providers/RecordsProvider.js';
 import { CaseStatusBadge } from '../cases/CaseStatusBadge.js';
 import { SampleBadge } from '../sample/SampleBadge.js';
 import { Badge } from '../ui/Badge.js';
@@ -39,11 +37,7 @@ function formatRecordDetail(collection, record, t) {
 export function SearchResultDetails({ collection, record }) {
   const { t } = useTranslation();
   const maskText = useMaskText();
-  const profile = useRecord('profiles', { id: record.profileId });
-  const caseTitle = useRecordsSelector(
-    (state) => selectRecord(state, 'cases', { id: record.caseId })?.title,
-  );
-  const ownerName = maskText(caseTitle ?? profile?.name ?? '');
+  const ownerName = maskText(useOwnerName(record) ?? '');
   const details = joinDetails([ownerName, formatRecordDetail(collection, record, t)]);
   const isDone = record.done || record.state === 'done';
 

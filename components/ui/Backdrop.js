@@ -5,7 +5,7 @@ import { useColors } from '../../providers/AppearanceProvider.js';
 export function Backdrop({ onPress }) {
   const colors = useColors();
 
-  // With the keyboard open, a tap outside means "hide the keyboard", not "discard what I typed".
+  // A press that dismisses the keyboard must not also close the modal and lose its input.
   const handlePress = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onPress());
 
   return (

@@ -3,7 +3,7 @@ import { useFontScale } from '../../hooks/useFontScale.js';
 import { Row } from './Layout.js';
 import { Text } from './Text.js';
 
-// With less room than this, the buttons wrap below the value, so that an identifier is not split.
+// Below this width, the buttons wrap below the value, so that an identifier is not split.
 const MIN_VALUE_WIDTH = 130;
 
 /** A labeled read-only value. `children` are buttons that act on it. */

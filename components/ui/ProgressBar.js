@@ -2,7 +2,7 @@ import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 import { CORNER_RADIUS, SPACE } from '../../lib/design/metrics.js';
 
-// RNEUI's LinearProgress rounds its accessibility value down to 0 or 1.
+// Replaces RNEUI's LinearProgress, which rounds its accessibility value down to 0 or 1.
 export function ProgressBar({ label, value, max }) {
   const styles = useStyles();
   const percentage = max === 0 ? 0 : Math.round((100 * value) / max);

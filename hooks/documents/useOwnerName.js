@@ -1,7 +1,7 @@
 import { selectOwnerName } from '../../lib/documents/documentLists.js';
 import { useRecordsSelector } from '../../providers/RecordsProvider.js';
 
-/** Returns the title of the document's case, the name of its profile, or undefined. */
-export function useOwnerName(documentRecord) {
-  return useRecordsSelector((state) => selectOwnerName(state, documentRecord));
+/** Returns the title of the case of `record`, the name of its profile, or undefined. */
+export function useOwnerName(record) {
+  return useRecordsSelector((state) => selectOwnerName(state, record));
 }

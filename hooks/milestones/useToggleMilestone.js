@@ -7,21 +7,26 @@ import { useToast } from '../useToast.js';
 /** Returns `toggleMilestone(milestone)`, which completes one with Undo, or reopens a done one. */
 export function useToggleMilestone() {
   const { t } = useTranslation();
-  const commit = useCommitWithReminder();
+  const commitWithReminder = useCommitWithReminder();
   const showToast = useToast();
   const runThrottledTask = useDoubleTapGuard();
 
   async function completeWithUndo(milestone) {
-    if (await commit(completeMilestone, milestone)) {
+    if (await commitWithReminder(completeMilestone, milestone)) {
       showToast({
         message: t('agenda.completed', { title: milestone.name }),
-        action: { title: t('common.undo'), onPress: () => commit(reopenMilestone, milestone) },
+        action: {
+          title: t('common.undo'),
+          onPress: () => commitWithReminder(reopenMilestone, milestone),
+        },
       });
     }
   }
 
   return (milestone) =>
     runThrottledTask(() =>
-      milestone.state === 'done' ? commit(reopenMilestone, milestone) : completeWithUndo(milestone),
+      milestone.state === 'done'
+        ? commitWithReminder(reopenMilestone, milestone)
+        : completeWithUndo(milestone),
     );
 }

@@ -1,3 +1,4 @@
+import { getNewProfileValues } from '../../lib/profiles/newProfileValues.js';
 import { saveProfile } from '../../lib/profiles/profileOperations.js';
 import { profileFormSchema } from '../../lib/profiles/profileSchema.js';
 import { useCommit } from '../useCommit.js';
@@ -5,16 +6,11 @@ import { useRecordId } from '../useRecordId.js';
 import { useRecords } from '../useRecords.js';
 import { useSchemaForm } from '../useSchemaForm.js';
 
-const NEW_PROFILE_VALUES = { name: '', dob: null, countryOfBirth: '', aNumber: '', notes: '' };
-
 /** Returns `{ id, form, saveValues }` for `profile`, or for a new profile when it is undefined. */
 export function useProfileForm(profile) {
   const commit = useCommit();
   const id = useRecordId(profile);
-  const hasSelf = useRecords('profiles').some(
-    ({ relation, isSample }) => relation === 'self' && !isSample,
-  );
-  const newValues = { ...NEW_PROFILE_VALUES, relation: hasSelf ? 'other' : 'self' };
+  const newValues = getNewProfileValues(useRecords('profiles'));
   const form = useSchemaForm(profileFormSchema, profile ?? newValues);
   return { id, form, saveValues: (values) => commit(saveProfile, { id, values }) };
 }

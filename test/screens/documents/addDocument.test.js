@@ -107,7 +107,7 @@ test('a typed name survives a return to the pages', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Lease');
 });
 
-test('the Passport suggestion saves an ID that belongs to the person of the case', async () => {
+test('the Passport suggestion saves an ID that belongs to the profile of the case', async () => {
   const services = await scanAndOpenDetails();
 
   await pressControl('radio', 'Passport');
@@ -118,7 +118,7 @@ test('the Passport suggestion saves an ID that belongs to the person of the case
   ]);
 });
 
-test('with several people and no case, a passport is not saved until its person is chosen', async () => {
+test('with several profiles and no case, a passport is not saved until its profile is chosen', async () => {
   await scanAndOpenDetails('/documents');
   await pressControl('radio', 'Passport');
 
@@ -127,7 +127,7 @@ test('with several people and no case, a passport is not saved until its person 
   expect(screen.getByText(/Choose the person/)).toBeOnTheScreen();
 });
 
-test('switching to a case clears the error about the person', async () => {
+test('switching to a case clears the error about the profile', async () => {
   await scanAndOpenDetails('/documents');
   await pressControl('radio', 'Passport');
   await pressButton('Save');
@@ -159,7 +159,7 @@ test('a saved expiry date notifies on each offset day and on the day itself', as
   expect(notifications.listScheduled()).toHaveLength(4);
 });
 
-test('with notifications denied, saving an expiry date says that alerts are off', async () => {
+test('with notifications denied, saving an expiry date says that they are off', async () => {
   const { notifications } = await scanAndOpenDetails();
   notifications.setPermission('denied');
   await pressControl('radio', 'Work permit');

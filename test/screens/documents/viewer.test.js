@@ -156,7 +156,7 @@ test('a document opens after the container path of the app changes', async () =>
   );
 });
 
-test('Edit details moves a document from its case to a person', async () => {
+test('Edit details moves a document from its case to a profile', async () => {
   await openViewer(buildDocument());
   await pressButton('More actions');
   await pressButton('Edit details');

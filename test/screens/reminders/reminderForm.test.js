@@ -54,7 +54,7 @@ test('a past time is rejected', async () => {
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
-test('when scheduling throws, the reminder is saved and its alert is shown as not set', async () => {
+test('when scheduling throws, the reminder is saved and its notification is shown as not set', async () => {
   const services = await openNewReminder();
   jest
     .spyOn(services.notifications, 'scheduleNotification')
