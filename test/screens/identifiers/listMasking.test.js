@@ -36,6 +36,14 @@ test('the case field masks the titles that it offers', async () => {
   expect(screen.getByText(MASKED_TITLE)).toBeOnTheScreen();
 });
 
+test('the profile field masks the names that it offers', async () => {
+  await renderApp({ url: '/cases/new', records });
+
+  await pressButton('Person');
+
+  expect(screen.getByText('Ana A******789')).toBeOnTheScreen();
+});
+
 test('Case detail shows its title as it was typed', async () => {
   await renderApp({ url: '/cases/case-1', records });
 
