@@ -18,6 +18,11 @@ export function ReminderStatusCard({ reminder }) {
   const toggleEntry = useToggleEntry();
   const entry = useAgenda(reminder.caseId).find(({ id }) => id === reminder.id);
 
+  // The agenda of a hidden screen is stale, so it lacks a reminder that has since changed cases.
+  if (entry === undefined) {
+    return null;
+  }
+
   return (
     <Card style={styles.card}>
       <Row wraps style={styles.status}>

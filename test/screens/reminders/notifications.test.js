@@ -4,7 +4,7 @@ import { screen } from 'expo-router/testing-library';
 import { buildLinkedReminder, createServicesWithPermission } from '../../support/notifications.js';
 import { buildCase, buildMilestone, buildReminder } from '../../support/records.js';
 import { renderApp } from '../../support/renderApp.js';
-import { pressButton } from '../../support/userActions.js';
+import { pressButton, pressControl } from '../../support/userActions.js';
 
 const MILESTONE = buildMilestone();
 const LINKED_REMINDER = buildLinkedReminder(MILESTONE);
@@ -47,6 +47,23 @@ test('a tap opens no second form for the reminder that is open', async () => {
   await act(async () => router.back());
 
   expect(screen).toHavePathname('/');
+});
+
+test('changing the case of a reminder that is open twice returns to the previous form', async () => {
+  const reminders = [
+    buildReminder({ caseId: 'case-1' }),
+    buildReminder({ id: 'reminder-2', title: 'Call the lawyer' }),
+  ];
+  const cases = [buildCase(), buildCase({ id: 'case-2', title: 'Work permit' })];
+  const { notifications } = await launchFromNotification('reminder-1', { cases, reminders });
+  await act(async () => notifications.tapNotification({ reminderId: 'reminder-2' }));
+  await act(async () => notifications.tapNotification({ reminderId: 'reminder-1' }));
+  await pressButton('Case');
+  await pressControl('radio', /Work permit/);
+
+  await pressButton('Save');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Call the lawyer');
 });
 
 test('a tap that launches the app opens the linked record', async () => {
