@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { expect } from '@playwright/test';
 import {
-  acceptDisclaimer,
   chooseFiles,
   clickButton,
+  createFirstCase,
+  downloadFile,
   fillTextField,
   getVisibleText,
   test,
@@ -18,19 +18,8 @@ async function createMultiChunkPdf() {
   return pdf.save();
 }
 
-async function downloadFile(page, buttonName) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    clickButton(page, buttonName),
-  ]);
-  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
-}
-
 async function createCaseWithDocument(page, bytes) {
-  await acceptDisclaimer(page);
-  await clickButton(page, 'Add case');
-  await fillTextField(page, 'Title', 'Green card');
-  await clickButton(page, 'Save');
+  await createFirstCase(page);
   await clickButton(page, 'Add document');
   await chooseFiles(page, 'File', [{ name: 'Tax return.pdf', mimeType: 'application/pdf', bytes }]);
   await page.getByRole('radio', { name: 'Other', exact: true }).click();

@@ -1,17 +1,14 @@
 import { expect } from '@playwright/test';
 import {
-  acceptDisclaimer,
   clickButton,
+  createFirstCase,
   fillTextField,
   pickDateOrTime,
   test,
 } from '../support/browser.js';
 
 test('a missed deadline is overdue on Home after a restart', async ({ page }) => {
-  await acceptDisclaimer(page);
-  await clickButton(page, 'Add case');
-  await fillTextField(page, 'Title', 'Green card');
-  await clickButton(page, 'Save');
+  await createFirstCase(page);
   await clickButton(page, 'Add milestone');
   await page.getByRole('radio', { name: 'Deadline' }).click();
   await fillTextField(page, 'Name', 'Send evidence');

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import {
-  acceptDisclaimer,
   chooseFiles,
   clickButton,
+  createFirstCase,
   fillTextField,
   getVisibleText,
   test,
@@ -10,10 +10,7 @@ import {
 import { createJpegBytes } from '../support/fileContents.js';
 
 async function createCaseWithScan(page) {
-  await acceptDisclaimer(page);
-  await clickButton(page, 'Add case');
-  await fillTextField(page, 'Title', 'Green card');
-  await clickButton(page, 'Save');
+  await createFirstCase(page);
   await clickButton(page, 'Add document');
   const bytes = createJpegBytes({ width: 613, height: 794 });
   await chooseFiles(page, /Photo library/, [{ name: 'Photo.jpg', mimeType: 'image/jpeg', bytes }]);

@@ -1,9 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import {
   acceptDisclaimer,
   chooseFiles,
   clickButton,
+  downloadFile,
   getVisibleText,
   test,
 } from '../support/browser.js';
@@ -45,8 +45,8 @@ async function saveAndReadSharedPages(page) {
   await page.getByRole('radio', { name: 'Passport' }).click();
   await clickButton(page, 'Save');
   await clickButton(page, 'View');
-  const [download] = await Promise.all([page.waitForEvent('download'), clickButton(page, 'Share')]);
-  return readScanPages(await readFile(await download.path()));
+  const { bytes } = await downloadFile(page, 'Share');
+  return readScanPages(bytes);
 }
 
 async function getHandleCenter(page, name) {

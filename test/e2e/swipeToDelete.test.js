@@ -1,11 +1,5 @@
 import { expect } from '@playwright/test';
-import {
-  acceptDisclaimer,
-  clickButton,
-  fillTextField,
-  getVisibleText,
-  test,
-} from '../support/browser.js';
+import { clickButton, createFirstCase, getVisibleText, test } from '../support/browser.js';
 
 async function swipeLeft(page, locator) {
   const { x, y, width, height } = await locator.boundingBox();
@@ -16,9 +10,7 @@ async function swipeLeft(page, locator) {
 }
 
 test('swiping a case left offers to delete it', async ({ page }) => {
-  await acceptDisclaimer(page, '/cases/new');
-  await fillTextField(page, 'Title', 'Green card');
-  await clickButton(page, 'Save');
+  await createFirstCase(page);
   await clickButton(page, 'Back');
   await page.getByRole('tab', { name: 'Cases' }).click();
 

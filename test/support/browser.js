@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { test as baseTest, expect } from '@playwright/test';
 
 /** Fails a test on an uncaught error, or on a request to anything but the preview's own server. */
@@ -59,4 +60,21 @@ export async function chooseFiles(page, name, files) {
 export async function acceptDisclaimer(page, url = '/') {
   await page.goto(url);
   await clickButton(page, 'I understand');
+}
+
+/** Clicks the button `buttonName` and returns the `{ name, bytes }` of the file that it downloads. */
+export async function downloadFile(page, buttonName) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    clickButton(page, buttonName),
+  ]);
+  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}
+
+/** Creates the case "Green card" on a first launch, and leaves its screen open. */
+export async function createFirstCase(page) {
+  await acceptDisclaimer(page);
+  await clickButton(page, 'Add case');
+  await fillTextField(page, 'Title', 'Green card');
+  await clickButton(page, 'Save');
 }

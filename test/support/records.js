@@ -78,3 +78,14 @@ export const buildDocument = createBuilder('documents', {
   sizeBytes: 1000,
   createdAt: TIMESTAMP,
 });
+
+export function listIds(records) {
+  return records.map(({ id }) => id);
+}
+
+/** Each note has 30,000 bytes of UTF-8 text, so 35 exceed the limit of one stored value. */
+export function buildLongNotes(count, caseId) {
+  return Array.from({ length: count }, (_, index) =>
+    buildNote({ id: `${caseId}-note-${index}`, caseId, text: '王'.repeat(10_000) }),
+  );
+}

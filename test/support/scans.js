@@ -22,17 +22,21 @@ export function createPhotos(count) {
   return times(count, () => ({ bytes: createJpegBytes() }));
 }
 
+/** Returns a function like that of `useCommit`, which resolves to whether the change was stored. */
+export function createTryCommit(repository) {
+  return (operation, input) =>
+    repository.commit(operation, input).then(
+      () => true,
+      () => false,
+    );
+}
+
 /** Seeds one case and returns the result of `seedRepository` with functions that act on one draft. */
 export async function createScanFixture({ records, draftFields } = {}) {
   const fixture = await seedRepository({ cases: [buildCase()], ...records });
   const { services, repository, listCollection } = fixture;
   const draft = createDraft({ id: 'scan-1', caseId: 'case-1', ...draftFields });
   const getDraft = () => listCollection('drafts')[0];
-  const tryCommit = (operation, input) =>
-    repository.commit(operation, input).then(
-      () => true,
-      () => false,
-    );
 
   return {
     ...fixture,
@@ -48,7 +52,10 @@ export async function createScanFixture({ records, draftFields } = {}) {
     },
 
     async saveAsDocument(details = { name: 'Receipt notice', type: 'notice' }) {
-      await saveDraftAsDocument(services, tryCommit, { draft: getDraft(), details });
+      await saveDraftAsDocument(services, createTryCommit(repository), {
+        draft: getDraft(),
+        details,
+      });
       return listCollection('documents').at(-1);
     },
   };

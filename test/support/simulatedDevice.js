@@ -17,6 +17,8 @@ const FAILURE_PREDICATE_BY_MODE = {
 
 export const FAULT_MODES = Object.keys(FAILURE_PREDICATE_BY_MODE);
 
+export const CRASH_AFTER_JOURNAL_WRITE = { mode: 'crash', accessIndex: 1 };
+
 const ACCESS_TYPE_BY_PATTERN = new Map([
   [/^(delete|multiRemove)/, 'delete'],
   [/^(get|list|read|multiGet)/, 'read'],

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import difference from 'lodash/difference.js';
 import { BACKUP_COLLECTIONS } from '../../../lib/backup/backupRecords.js';
-import { loadSample } from '../../../lib/sample/loadSample.js';
 import { COLLECTION_NAMES } from '../../../lib/storage/collections.js';
 import { backUpDevice, createBackupBytes, restoreOnNewDevice } from '../../support/backups.js';
 import {
@@ -11,7 +10,7 @@ import {
   buildDocument,
   buildProfile,
 } from '../../support/records.js';
-import { seedRepository } from '../../support/repository.js';
+import { seedSample } from '../../support/sample.js';
 
 const SAMPLE_CASE = buildCase({ id: 'sample-case', isSample: true });
 
@@ -24,8 +23,7 @@ test('every collection but the rules feed cache is backed up', () => {
 });
 
 test('no record or file of the sample is backed up', async () => {
-  const source = await seedRepository();
-  await loadSample(source.repository, source.services);
+  const source = await seedSample();
 
   const { services, listCollection } = await restoreOnNewDevice(await backUpDevice(source));
 
@@ -33,8 +31,15 @@ test('no record or file of the sample is backed up', async () => {
     COLLECTION_NAMES.filter((name) => listCollection(name).length > 0),
     ['settings'],
   );
-  assert.equal(listCollection('settings')[0].sampleLoaded, false);
   assert.deepEqual(await services.files.listPaths(), []);
+});
+
+test('a backup made with the sample loaded has sampleLoaded=false', async () => {
+  const bytes = await backUpDevice(await seedSample());
+
+  const { listCollection } = await restoreOnNewDevice(bytes);
+
+  assert.equal(listCollection('settings')[0].sampleLoaded, false);
 });
 
 test('a document that the user added to a sample case is backed up without a case', async () => {

@@ -120,7 +120,7 @@ test('a short read fails the backup instead of producing an unrestorable file', 
   await assert.rejects(runBackup(device), { messageKey: 'backup.errors.writeFailed' });
 });
 
-test('a cancelled backup leaves no file', async () => {
+test('a canceled backup leaves no file', async () => {
   const device = await seedRepository(RECORDS);
 
   await assert.rejects(runBackup(device, { signal: AbortSignal.abort() }), CancellationError);

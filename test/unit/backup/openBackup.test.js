@@ -7,7 +7,7 @@ import { buildDocument } from '../../support/records.js';
 
 const BACKUP_BYTES = await createBackupBytes({ documents: [buildDocument({ caseId: null })] });
 
-test('a cancelled picker gives no file', async () => {
+test('a canceled picker gives no file', async () => {
   assert.equal(await pickBackupFile(createFakeServices()), null);
 });
 

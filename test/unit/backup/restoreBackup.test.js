@@ -18,7 +18,7 @@ import {
 } from '../../support/backups.js';
 import { listScheduledTimes } from '../../support/notifications.js';
 import { seedSchedule } from '../../support/notificationScheduler.js';
-import { buildCase, buildDocument, buildNote, buildReminder } from '../../support/records.js';
+import { buildCase, buildDocument, buildLongNotes, buildReminder } from '../../support/records.js';
 import { openRepository, seedRepository } from '../../support/repository.js';
 
 const DOCUMENT = buildDocument();
@@ -49,11 +49,7 @@ test('a document is written one chunk at a time', async ({ mock }) => {
 
 test('multibyte records that span several chunks survive a restore and a relaunch', async () => {
   const cases = ['a', 'b', 'c', 'd'].map((id) => buildCase({ id }));
-  const notes = cases.flatMap(({ id: caseId }) =>
-    Array.from({ length: 20 }, (_, index) =>
-      buildNote({ id: `${caseId}-${index}`, caseId, text: '王'.repeat(10_000) }),
-    ),
-  );
+  const notes = cases.flatMap(({ id }) => buildLongNotes(20, id));
 
   const { services } = await restoreOnNewDevice(await createBackupBytes({ cases, notes }));
 

@@ -179,7 +179,7 @@ test('a failed commit deletes the extracted files', async () => {
   });
 });
 
-test('cancelling at the last chunk changes nothing', async () => {
+test('canceling at the last chunk changes nothing', async () => {
   const device = await seedRepository(RECORDS);
   const controller = new AbortController();
   const options = {

@@ -67,12 +67,12 @@ function seedSharedDocument() {
   });
 }
 
-const KEEPING_DELETION = { id: 'case-1', keepsSharedDocuments: true };
+const KEEP_SHARED_DOCUMENTS_INPUT = { id: 'case-1', keepsSharedDocuments: true };
 
 test('keeping shared documents keeps only those that another case links to', async () => {
   const { repository, listCollection } = await seedSharedDocument();
 
-  await repository.commit(deleteCase, KEEPING_DELETION);
+  await repository.commit(deleteCase, KEEP_SHARED_DOCUMENTS_INPUT);
 
   assert.deepEqual(listCollection('documents'), [buildDocument({ caseId: null })]);
 });
@@ -80,7 +80,7 @@ test('keeping shared documents keeps only those that another case links to', asy
 test('a kept document keeps its file', async () => {
   const { repository, services } = await seedSharedDocument();
 
-  await repository.commit(deleteCase, KEEPING_DELETION);
+  await repository.commit(deleteCase, KEEP_SHARED_DOCUMENTS_INPUT);
 
   assert.deepEqual(await services.files.listPaths(), ['documents/file-1.pdf']);
 });
@@ -88,7 +88,7 @@ test('a kept document keeps its file', async () => {
 test('a link to a kept document remains', async () => {
   const { repository, listCollection } = await seedSharedDocument();
 
-  await repository.commit(deleteCase, KEEPING_DELETION);
+  await repository.commit(deleteCase, KEEP_SHARED_DOCUMENTS_INPUT);
 
   assert.equal(listCollection('milestones')[0].documentId, 'document-1');
 });
@@ -106,7 +106,7 @@ test('the expiry reminder of a kept document moves with it', async () => {
     ],
   });
 
-  await repository.commit(deleteCase, KEEPING_DELETION);
+  await repository.commit(deleteCase, KEEP_SHARED_DOCUMENTS_INPUT);
 
   assert.deepEqual(
     listCollection('reminders').map(({ caseId }) => caseId),
@@ -117,7 +117,7 @@ test('the expiry reminder of a kept document moves with it', async () => {
 test('the count of deleted content excludes a kept document', async () => {
   const { repository } = await seedSharedDocument();
 
-  assert.deepEqual(countDeletedContent(repository.store.getState(), KEEPING_DELETION), [
+  assert.deepEqual(countDeletedContent(repository.store.getState(), KEEP_SHARED_DOCUMENTS_INPUT), [
     { collection: 'checklistItems', count: 1 },
     { collection: 'documents', count: 1 },
   ]);

@@ -5,11 +5,7 @@ import {
   listPreviewItems,
   sortItemsByCase,
 } from '../../../lib/checklists/checklistLists.js';
-import { buildCase, buildChecklistItem } from '../../support/records.js';
-
-function listIds(items) {
-  return items.map(({ id }) => id);
-}
+import { buildCase, buildChecklistItem, listIds } from '../../support/records.js';
 
 test('a preview starts with the items that have a due date, the soonest at the top', () => {
   const items = [

@@ -17,7 +17,7 @@ test('a state provides its capital', () => {
   assert.deepEqual(listAnswers('stateCapital', { jurisdictionCode: 'TX' }), ['Austin']);
 });
 
-test('D.C. has its special answer in place of a senator typed earlier', () => {
+test('D.C. has its special answer instead of a senator typed earlier', () => {
   const settings = { jurisdictionCode: 'DC', typedAnswers: { senator: 'Ana Silva' } };
 
   assert.deepEqual(listAnswers('senator', settings), ['D.C. has no U.S. senators.']);

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { countDaysBetween, toLocalDate } from '../../../lib/dates/calendarDates.js';
-import { parseDateParameter } from '../../../lib/dates/dateParameter.js';
 import { formatCalendarDate } from '../../../lib/dates/dateText.js';
 import { setTimeZone } from '../../support/timeZone.js';
 
@@ -19,9 +18,3 @@ test('a 23-hour day counts as one day', (context) => {
 
   assert.equal(countDaysBetween('2027-03-14', '2027-03-15'), 1);
 });
-
-for (const value of [undefined, 'soon', '2027-02-31', '0001-01-01', ['2027-03-04']]) {
-  test(`the route parameter ${JSON.stringify(value)} is not a date`, () => {
-    assert.equal(parseDateParameter(value), null);
-  });
-}

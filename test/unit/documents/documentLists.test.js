@@ -5,7 +5,7 @@ import {
   sortByRelevance,
   sortDocuments,
 } from '../../../lib/documents/documentLists.js';
-import { buildCase, buildDocument, buildProfile } from '../../support/records.js';
+import { buildCase, buildDocument, buildProfile, listIds } from '../../support/records.js';
 
 const STATE = {
   cases: {
@@ -20,8 +20,6 @@ const DOCUMENTS = [
   buildDocument({ id: 'own-profile', name: 'Passport', caseId: null, profileId: 'profile-1' }),
   buildDocument({ id: 'own-case' }),
 ];
-
-const listIds = (documents) => documents.map(({ id }) => id);
 
 test('the profile filter includes the documents of that profile’s cases', () => {
   const matches = filterDocuments(STATE, DOCUMENTS, { profileId: 'profile-1' });

@@ -27,7 +27,7 @@ test('names are compared without regard to case', () => {
 });
 
 for (const [description, fields] of [
-  ['of another person', { profileId: 'profile-2' }],
+  ['of another profile', { profileId: 'profile-2' }],
   ['with another name', { name: 'Passport' }],
   ['that expires later', { expiryDate: '2030-01-01' }],
   ['without an expiry date', { expiryDate: null }],

@@ -54,7 +54,7 @@ test('every accepted spelling of a receipt number is masked like its stored form
 });
 
 // A ninth digit that stands alone is kept, like the "2" of "A12345678 2 copies".
-test('every spelling of a labelled A-number shows at most four digits', () => {
+test('every spelling of a labeled A-number shows at most four digits', () => {
   const spelling = fc
     .tuple(
       fc.constantFrom('A', 'a#', 'A-Number: ', 'A No. ', 'USCIS# ', 'USCIS number A'),

@@ -7,9 +7,9 @@ import { serializeValue } from '../../../lib/storage/storageFormat.js';
 import { buildNote } from '../../support/records.js';
 import { corruptValues, recoverDevice, seedDevice } from '../../support/recovery.js';
 import { enterBackground } from '../../support/repository.js';
+import { CRASH_AFTER_JOURNAL_WRITE } from '../../support/simulatedDevice.js';
 
 const NOTE = buildNote();
-const CRASH_AFTER_JOURNAL_WRITE = { mode: 'crash', accessIndex: 1 };
 
 const editNote = (repository, text) => repository.commit(saveNote, { ...NOTE, values: { text } });
 

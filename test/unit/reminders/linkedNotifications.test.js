@@ -57,6 +57,13 @@ test('an interview moved by a week has no notification for its old date', async 
     '2027-03-16T09:00',
     '2027-03-17T09:00',
   ]);
+});
+
+test('the notification titles of a moved interview count from its new date', async () => {
+  const { services, commit } = await scheduleMilestone({ type: 'interview', date: '2027-03-10' });
+
+  await commit(saveMilestone, { ...REFERENCE, values: { date: '2027-03-17' } });
+
   assert.deepEqual(listTitles(services), [
     'Interview in 7 days',
     'Interview tomorrow',

@@ -9,6 +9,7 @@ import { listDocumentPaths } from '../../../lib/documents/documentPaths.js';
 import { countPdfPages } from '../../../lib/documents/pdfParsing.js';
 import { loadSample } from '../../../lib/sample/loadSample.js';
 import { removeRecord } from '../../../lib/storage/changeSet.js';
+import { assertNoDanglingReference } from '../../support/integrity.js';
 import { seedRepository } from '../../support/repository.js';
 import { listDocumentFiles, SAMPLE_COLLECTIONS, seedSample } from '../../support/sample.js';
 
@@ -60,15 +61,9 @@ for (const dateTime of LOAD_DATE_TIMES) {
 }
 
 test('every reference names a record of the sample', async () => {
-  const { listCollection } = await seedSample();
-  const records = SAMPLE_COLLECTIONS.flatMap(listCollection);
-  const ids = records.map(({ id }) => id);
+  const { repository } = await seedSample();
 
-  const danglingIds = records
-    .flatMap(({ caseId, profileId, documentId }) => [caseId, profileId, documentId])
-    .filter((id) => id && !ids.includes(id));
-
-  assert.deepEqual(danglingIds, []);
+  assertNoDanglingReference(repository.store.getState());
 });
 
 test('the stored files are those of the sample documents', async () => {

@@ -6,17 +6,11 @@ import {
 } from '../../../lib/checklists/checklistOperations.js';
 import { saveNote } from '../../../lib/notes/noteOperations.js';
 import { putRecord } from '../../../lib/storage/changeSet.js';
-import { buildCase, buildChecklistItem, buildNote } from '../../support/records.js';
+import { buildCase, buildChecklistItem, buildLongNotes, buildNote } from '../../support/records.js';
 import { openRepository, seedRepository } from '../../support/repository.js';
 
 const ITEM = buildChecklistItem();
 const RECORDS = { cases: [buildCase(), buildCase({ id: 'case-2' })], checklistItems: [ITEM] };
-
-function buildLongNotes(count, caseId) {
-  return Array.from({ length: count }, (_, index) =>
-    buildNote({ id: `${caseId}-note-${index}`, caseId, text: '王'.repeat(10_000) }),
-  );
-}
 
 test('a committed change survives a relaunch', async () => {
   const { repository, services } = await seedRepository(RECORDS);

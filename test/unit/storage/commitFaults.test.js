@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import times from 'lodash/times.js';
 import { deleteCase } from '../../../lib/cases/caseOperations.js';
 import { toggleChecklistItem } from '../../../lib/checklists/checklistOperations.js';
 import { captureIntoDraft } from '../../../lib/scans/capture.js';
@@ -14,8 +13,8 @@ import {
   testEveryFault,
 } from '../../support/faultSweep.js';
 import { assertHealthyLaunch } from '../../support/integrity.js';
-import { buildNote } from '../../support/records.js';
-import { createPhotos } from '../../support/scans.js';
+import { buildLongNotes } from '../../support/records.js';
+import { createPhotos, createTryCommit } from '../../support/scans.js';
 
 const seedFamily = (device) => seedProcess(device, FAMILY_RECORDS);
 
@@ -46,12 +45,8 @@ testAtomicity('saving a scan', {
   async run({ repository, services }) {
     const [draft] = listScanDrafts(repository.store.getState());
     const details = { name: 'Birth certificate', type: 'certificate', caseId: 'case-2' };
-    const tryCommit = (operation, input) =>
-      repository.commit(operation, input).then(
-        () => true,
-        () => false,
-      );
-    assert.ok(await saveDraftAsDocument(services, tryCommit, { draft, details }));
+
+    assert.ok(await saveDraftAsDocument(services, createTryCommit(repository), { draft, details }));
   },
 });
 
@@ -59,13 +54,7 @@ testAtomicity('a commit whose journal is a file', {
   setUp: seedFamily,
 
   run({ repository }) {
-    const notes = times(36, (index) =>
-      buildNote({
-        id: `long-${index}`,
-        caseId: `case-${1 + (index % 2)}`,
-        text: '王'.repeat(10_000),
-      }),
-    );
+    const notes = [...buildLongNotes(18, 'case-1'), ...buildLongNotes(18, 'case-2')];
     return repository.commit(() => notes.map((note) => putRecord('notes', note)));
   },
 });

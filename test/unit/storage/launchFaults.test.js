@@ -10,10 +10,11 @@ import {
   testEveryFault,
 } from '../../support/faultSweep.js';
 import { assertHealthyLaunch } from '../../support/integrity.js';
+import { CRASH_AFTER_JOURNAL_WRITE } from '../../support/simulatedDevice.js';
 
 async function crashAfterJournalWrite(device) {
   const { repository, setFault } = await seedProcess(device, FAMILY_RECORDS);
-  setFault({ mode: 'crash', accessIndex: 1 });
+  setFault(CRASH_AFTER_JOURNAL_WRITE);
   await repository.commit(deleteCase, { id: 'case-1' });
 }
 

@@ -51,7 +51,7 @@ test('every template links to the USCIS site', () => {
   assert.deepEqual([...origins], ['https://www.uscis.gov']);
 });
 
-test('no template or checklist text gives advice or states a fee', () => {
+test('no template gives advice or states a fee', () => {
   const text = JSON.stringify(templates);
 
   assert.doesNotMatch(text, /ready to file|eligible|too late|\$\d/i);
