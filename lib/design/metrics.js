@@ -16,5 +16,6 @@ export const MAX_PAGE_WIDTH = 760;
 // WCAG's 200%, which is also Android's maximum. iOS reaches 357%, where most words would be split.
 export const MAX_FONT_SCALE = 2;
 
-// A fixed header or footer that scaled fully would leave little room for the content.
+// A fixed header or footer that scaled fully would leave little room for the content. Grids and
+// already large text share this limit.
 export const MAX_HEADER_FONT_SCALE = 1.4;
