@@ -10,7 +10,12 @@ import max from 'lodash/max.js';
 import { joinDateTime, splitDateTime } from '../dates/calendarDates.js';
 import { COLLECTION_BY_TYPE, getDatedFields } from '../reminders/linkedReminders.js';
 import { getCurrentOccurrence } from '../reminders/recurrence.js';
-import { listRecords, selectRecord, selectRecords } from '../storage/selectors.js';
+import { createIdentityCache } from '../storage/identityCache.js';
+import { selectRecord, selectRecords } from '../storage/selectors.js';
+
+const COLLECTION_BY_RECORD_TYPE = { ...COLLECTION_BY_TYPE, reminder: 'reminders' };
+
+const getCachedEntries = createIdentityCache();
 
 /** A step is never overdue: its date can be the opening of a filing window. */
 export function isDateOverdue({ type, date, isDone }, today) {
@@ -82,29 +87,50 @@ function createReminderEntry(state, reminder, currentDateTime) {
   };
 }
 
+function listReminderEntries(state, caseId, currentDateTime) {
+  return selectRecords(state, 'reminders', caseId)
+    .filter((reminder) => reminder.linkedRecord === null)
+    .map((reminder) => createReminderEntry(state, reminder, currentDateTime));
+}
+
+function listDatedEntries(state, { recordType, caseId }, currentDateTime) {
+  const reminderByRecordId = keyBy(
+    selectRecords(state, 'reminders', caseId).filter((reminder) => reminder.linkedRecord !== null),
+    (reminder) => reminder.linkedRecord.id,
+  );
+  return selectRecords(state, COLLECTION_BY_TYPE[recordType], caseId)
+    .filter((record) => !record.isArchived && getDatedFields(recordType, record).date !== null)
+    .map((record) => {
+      const reminder = reminderByRecordId[record.id];
+      return createDatedEntry(state, { recordType, record, reminder }, currentDateTime);
+    });
+}
+
+/** The result is cached, so that an edit rebuilds only the entries of its own case. */
+function listPartitionEntries(state, { recordType, collection, caseId }, currentDateTime) {
+  const dependencies = [
+    selectRecords(state, 'cases', caseId),
+    selectRecords(state, 'reminders', caseId),
+    state.profiles,
+    currentDateTime,
+  ];
+  return getCachedEntries(selectRecords(state, collection, caseId), dependencies, () =>
+    recordType === 'reminder'
+      ? listReminderEntries(state, caseId, currentDateTime)
+      : listDatedEntries(state, { recordType, caseId }, currentDateTime),
+  );
+}
+
 /**
  * Returns the entries of the case `caseId`, or of every record when it is omitted, in chronological
  * order. Done entries are included, and archived documents are not.
  */
 export function listAgendaEntries(state, { currentDateTime, caseId }) {
-  const listCollection = (collection) =>
-    caseId ? selectRecords(state, collection, caseId) : listRecords(state[collection]);
-  const reminders = listCollection('reminders');
-  const reminderByRecordId = keyBy(
-    reminders.filter((reminder) => reminder.linkedRecord !== null),
-    (reminder) => reminder.linkedRecord.id,
-  );
-
-  const datedEntries = Object.entries(COLLECTION_BY_TYPE).flatMap(([recordType, collection]) =>
-    listCollection(collection)
-      .filter((record) => !record.isArchived && getDatedFields(recordType, record).date !== null)
-      .map((record) => {
-        const reminder = reminderByRecordId[record.id];
-        return createDatedEntry(state, { recordType, record, reminder }, currentDateTime);
-      }),
-  );
-  const reminderEntries = reminders
-    .filter((reminder) => reminder.linkedRecord === null)
-    .map((reminder) => createReminderEntry(state, reminder, currentDateTime));
-  return sortEntries([...datedEntries, ...reminderEntries]);
+  const entries = Object.entries(COLLECTION_BY_RECORD_TYPE).flatMap(([recordType, collection]) => {
+    const partitionIds = caseId ? [caseId] : Object.keys(state[collection]);
+    return partitionIds.flatMap((partitionId) =>
+      listPartitionEntries(state, { recordType, collection, caseId: partitionId }, currentDateTime),
+    );
+  });
+  return sortEntries(entries);
 }
