@@ -31,7 +31,7 @@ function getEventFields(state, reminder) {
 function listStandaloneTimes(reminder, afterDateTime) {
   const occurrences = listOccurrences(reminder, {
     afterDateTime: max([afterDateTime, reminder.completedThrough]),
-    maxCount: 2,
+    maxCount: reminder.snoozedUntil ? 2 : 1,
   });
   const snoozedOccurrence = reminder.snoozedUntil && getFirstOpenOccurrence(reminder);
   return occurrences.filter((occurrence) => occurrence !== snoozedOccurrence);
