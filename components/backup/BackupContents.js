@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useMaskText } from '../../hooks/identifiers/useMaskText.js';
 import { listIncompleteRecords } from '../../lib/backup/backupSummary.js';
-import { formatRecordCounts, formatTimestamp } from '../../lib/backup/backupText.js';
+import { formatRecordCounts } from '../../lib/backup/backupText.js';
+import { formatTimestamp } from '../../lib/dates/dateText.js';
 import { Banner } from '../ui/Banner.js';
 import { Card } from '../ui/Card.js';
 import { LabeledValue } from '../ui/LabeledValue.js';

@@ -2,7 +2,7 @@ import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatWeekdayDate } from '../../lib/dates/dateText.js';
-import { BORDER_WIDTH, CORNER_RADIUS, MAX_HEADER_FONT_SCALE } from '../../lib/design/metrics.js';
+import { BORDER_WIDTH, CORNER_RADIUS, REDUCED_MAX_FONT_SCALE } from '../../lib/design/metrics.js';
 import { joinDetails } from '../../lib/text/joinDetails.js';
 import { useToday } from '../../providers/ClockProvider.js';
 import { Text } from '../ui/Text.js';
@@ -35,7 +35,7 @@ export function CalendarDay({ date, marking = {}, onPress }) {
         <Text
           variant={isToday || isSelected ? 'strong' : 'body'}
           tone={isSelected ? 'inverse' : 'default'}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
         >
           {date.day}
         </Text>

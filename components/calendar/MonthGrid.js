@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { summarizeDays } from '../../lib/calendar/calendarEntries.js';
 import { getStartOfMonth } from '../../lib/dates/calendarDates.js';
-import { MAX_HEADER_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
+import { REDUCED_MAX_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
 import { Card } from '../ui/Card.js';
 import { layoutStyles } from '../ui/Layout.js';
 import { Text } from '../ui/Text.js';
@@ -24,7 +24,7 @@ function WeekdayHeader() {
           variant="badge"
           tone="muted"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
           style={[layoutStyles.fill, layoutStyles.centeredText]}
         >
           {t(`calendar.weekdays.${weekday}`)}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { moveSelectionByMonths } from '../../lib/calendar/monthSelection.js';
 import { formatMonth } from '../../lib/dates/dateText.js';
-import { MAX_HEADER_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
+import { REDUCED_MAX_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
 import { useToday } from '../../providers/ClockProvider.js';
 import { DateTimePicker } from '../ui/DateTimePicker.js';
 import { Icon } from '../ui/Icon.js';
@@ -39,7 +39,7 @@ export function MonthHeader({ selectedDate, onSelect }) {
       >
         <Text
           variant="section"
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
           style={[layoutStyles.shrink, layoutStyles.centeredText]}
         >
           {month}

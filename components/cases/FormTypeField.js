@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { findForm, listFormSuggestions } from '../../lib/cases/forms.js';
-import { MAX_HEADER_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
+import { REDUCED_MAX_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
 import { TextField } from '../forms/TextField.js';
 import { Card } from '../ui/Card.js';
 import { Column } from '../ui/Layout.js';
@@ -49,7 +49,7 @@ export function FormTypeField({ control }) {
                 variant="secondary"
                 tone="muted"
                 numberOfLines={2}
-                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
               >
                 {form.title}
               </Text>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCivicsSettings } from '../../hooks/civics/useCivicsSettings.js';
 import { formatSpokenAnswers } from '../../lib/civics/spokenText.js';
 import { findTypedAnswer, listAcceptedAnswers } from '../../lib/civics/variableAnswers.js';
-import { BORDER_WIDTH, MAX_HEADER_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
+import { BORDER_WIDTH, REDUCED_MAX_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
 import { Card } from '../ui/Card.js';
 import { Column } from '../ui/Layout.js';
 import { Text } from '../ui/Text.js';
@@ -21,7 +21,7 @@ function AnswerList({ answers }) {
   const styles = useStyles();
   if (answers.length === 1) {
     return (
-      <Text variant="title" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+      <Text variant="title" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
         {answers[0]}
       </Text>
     );

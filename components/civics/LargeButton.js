@@ -3,7 +3,7 @@ import {
   BORDER_WIDTH,
   CONTROL_HEIGHT,
   CORNER_RADIUS,
-  MAX_HEADER_FONT_SCALE,
+  REDUCED_MAX_FONT_SCALE,
   SPACE,
 } from '../../lib/design/metrics.js';
 import { Icon } from '../ui/Icon.js';
@@ -26,7 +26,7 @@ export function LargeButton({ title, icon, variant = 'primary', style, ...toucha
       <Text
         variant="section"
         tone={tone}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
         style={styles.title}
       >
         {title}

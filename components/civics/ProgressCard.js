@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useCivicsProgress } from '../../hooks/civics/useCivicsProgress.js';
 import { useQuizResults } from '../../hooks/civics/useQuizResults.js';
 import { hasReviewOnDate } from '../../lib/civics/quizResults.js';
-import { MAX_HEADER_FONT_SCALE } from '../../lib/design/metrics.js';
+import { REDUCED_MAX_FONT_SCALE } from '../../lib/design/metrics.js';
 import { useToday } from '../../providers/ClockProvider.js';
 import { Card } from '../ui/Card.js';
 import { Column, layoutStyles } from '../ui/Layout.js';
@@ -42,7 +42,7 @@ export function ProgressCard() {
   return (
     <Card>
       <View accessible>
-        <Text variant="display" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+        <Text variant="display" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
           {t('civics.countOfTotal', { value: overall.known, total: overall.total })}
         </Text>
         <Text tone="muted">{t('civics.progress.questionsKnown')}</Text>

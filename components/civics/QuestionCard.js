@@ -5,7 +5,7 @@ import { useCivicsSettings } from '../../hooks/civics/useCivicsSettings.js';
 import { useSpeech } from '../../hooks/civics/useSpeech.js';
 import { SPEECH_RATES } from '../../lib/civics/speechPlayer.js';
 import { formatSpokenText } from '../../lib/civics/spokenText.js';
-import { MAX_HEADER_FONT_SCALE } from '../../lib/design/metrics.js';
+import { REDUCED_MAX_FONT_SCALE } from '../../lib/design/metrics.js';
 import { joinDetails } from '../../lib/text/joinDetails.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
@@ -36,13 +36,13 @@ function QuestionText({ question, isCompact }) {
   const { id, category } = question;
   return (
     <Column gap="xs">
-      <Text variant="secondary" tone="muted" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+      <Text variant="secondary" tone="muted" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
         {joinDetails([t('civics.card.number', { id }), t(`civics.categories.${category}`)])}
       </Text>
       <Text
         role="heading"
         variant={isCompact ? 'section' : 'title'}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
       >
         {question.question}
       </Text>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useQuiz } from '../../hooks/civics/useQuiz.js';
 import { countMarks, isQuizFinished, summarizeQuiz } from '../../lib/civics/quizzes.js';
-import { MAX_HEADER_FONT_SCALE } from '../../lib/design/metrics.js';
+import { REDUCED_MAX_FONT_SCALE } from '../../lib/design/metrics.js';
 import { Badge } from '../ui/Badge.js';
 import { Column, Row } from '../ui/Layout.js';
 import { ProgressBar } from '../ui/ProgressBar.js';
@@ -26,7 +26,7 @@ function QuizProgress({ quiz }) {
     <Column>
       <ProgressBar label={positionText} value={quiz.marks.length} max={quiz.questions.length} />
       <Row wraps style={styles.counts}>
-        <Text variant="secondaryStrong" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+        <Text variant="secondaryStrong" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
           {positionText}
         </Text>
         <Row wraps>

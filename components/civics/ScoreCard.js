@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatResultScope } from '../../lib/civics/quizResults.js';
 import { getInterviewRules } from '../../lib/civics/quizzes.js';
-import { MAX_HEADER_FONT_SCALE } from '../../lib/design/metrics.js';
+import { REDUCED_MAX_FONT_SCALE } from '../../lib/design/metrics.js';
 import { Card } from '../ui/Card.js';
 import { layoutStyles } from '../ui/Layout.js';
 import { Text } from '../ui/Text.js';
@@ -30,7 +30,7 @@ export function ScoreCard({ result }) {
   return (
     <Card style={styles.centered}>
       <View accessible style={styles.centered}>
-        <Text variant="display" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+        <Text variant="display" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
           {t('civics.countOfTotal', { value: result.score, total: result.total })}
         </Text>
         <Text tone="muted">{t('civics.result.correctAnswers')}</Text>

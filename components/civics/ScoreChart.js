@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { formatResultScope, MAX_CHART_RESULT_COUNT } from '../../lib/civics/quizResults.js';
 import { getInterviewRules } from '../../lib/civics/quizzes.js';
-import { MAX_HEADER_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
+import { REDUCED_MAX_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
 import { useColors } from '../../providers/AppearanceProvider.js';
 import { Card } from '../ui/Card.js';
 import { layoutStyles, Row } from '../ui/Layout.js';
@@ -84,7 +84,7 @@ export function ScoreChart({ results }) {
             <Text
               key={index}
               variant="badge"
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
               style={styles.label}
             >
               {label}

@@ -4,7 +4,7 @@ import { useCivicsTest } from '../../hooks/civics/useCivicsTest.js';
 import { useUndoableMark } from '../../hooks/civics/useUndoableMark.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { saveMark } from '../../lib/civics/markOperations.js';
-import { MAX_HEADER_FONT_SCALE } from '../../lib/design/metrics.js';
+import { REDUCED_MAX_FONT_SCALE } from '../../lib/design/metrics.js';
 import { Button } from '../ui/Button.js';
 import { EmptyView } from '../ui/EmptyView.js';
 import { layoutStyles, Row } from '../ui/Layout.js';
@@ -86,7 +86,7 @@ export function StudyPager({ questions, initialIndex }) {
       isInitiallyRevealed={wasUndone && index === markedIndex}
       onMark={markAnswer}
     >
-      <Text variant="secondaryStrong" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+      <Text variant="secondaryStrong" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
         {t('civics.card.position', { position: index + 1, total: questions.length })}
       </Text>
       <PagingButtons index={index} onChange={setIndex} />

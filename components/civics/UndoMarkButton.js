@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MAX_HEADER_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
+import { REDUCED_MAX_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
@@ -11,7 +11,7 @@ export function UndoMarkButton({ onPress }) {
   return (
     <Touchable aria-label={t('civics.card.undo')} style={styles.button} onPress={() => onPress()}>
       <Icon name="rotate-ccw" tone="accent" />
-      <Text variant="secondaryStrong" tone="accent" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+      <Text variant="secondaryStrong" tone="accent" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
         {t('common.undo')}
       </Text>
     </Touchable>

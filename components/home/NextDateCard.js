@@ -6,7 +6,7 @@ import { useMaskText } from '../../hooks/identifiers/useMaskText.js';
 import { useFontScale } from '../../hooks/useFontScale.js';
 import { countDaysBetween } from '../../lib/dates/calendarDates.js';
 import { formatDateAndTime } from '../../lib/dates/dateText.js';
-import { CORNER_RADIUS, MAX_HEADER_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
+import { CORNER_RADIUS, REDUCED_MAX_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
 import { getRecordRoute } from '../../lib/navigation/recordRoutes.js';
 import { useToday } from '../../providers/ClockProvider.js';
 import { EntryDetails } from '../agenda/EntryDetails.js';
@@ -26,7 +26,7 @@ const MIN_TITLE_WIDTH = 140;
 function Countdown({ dayCount }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const textProps = { tone: 'inverse', maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE };
+  const textProps = { tone: 'inverse', maxFontSizeMultiplier: REDUCED_MAX_FONT_SCALE };
 
   if (dayCount === 0) {
     return (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatTimestamp } from '../../lib/backup/backupText.js';
+import { formatTimestamp } from '../../lib/dates/dateText.js';
 import { SPACE } from '../../lib/design/metrics.js';
 import { Banner } from '../ui/Banner.js';
 import { Button } from '../ui/Button.js';

@@ -6,7 +6,8 @@ import { useCommit } from '../../hooks/useCommit.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { SPACE } from '../../lib/design/metrics.js';
 import { rotateLeft, rotateRight } from '../../lib/scans/cropRect.js';
-import { deletePage, discardDraft } from '../../lib/scans/scanOperations.js';
+import { deletePage } from '../../lib/scans/scanOperations.js';
+import { deleteDraft } from '../../lib/storage/deleteDraft.js';
 import { ConfirmDialog } from '../ui/ConfirmDialog.js';
 import { Icon } from '../ui/Icon.js';
 import { Row } from '../ui/Layout.js';
@@ -80,7 +81,7 @@ export function PageToolbar({ draft, pageIndex, isDisabled, runTask, onCrop, onR
           )}
           confirmTitle={t('common.delete')}
           onConfirm={() =>
-            commit(isOnlyPage ? discardDraft : deletePage, { ...draft, pageId: page.id })
+            commit(isOnlyPage ? deleteDraft : deletePage, { ...draft, pageId: page.id })
           }
           onClose={() => setIsConfirmingDelete(false)}
         />

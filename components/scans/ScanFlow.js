@@ -6,7 +6,7 @@ import { useCommit } from '../../hooks/useCommit.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { documentFormSchema, getDraftFormValues } from '../../lib/documents/documentForm.js';
 import { hasUnsavedChanges } from '../../lib/scans/scanDrafts.js';
-import { discardDraft } from '../../lib/scans/scanOperations.js';
+import { deleteDraft } from '../../lib/storage/deleteDraft.js';
 import { useRecordsSelector } from '../../providers/RecordsProvider.js';
 import { CropStep } from './CropStep.js';
 import { DetailsStep } from './DetailsStep.js';
@@ -32,7 +32,7 @@ export function ScanFlow({ draft, savedDocument }) {
 
   function leaveAndDiscard(action) {
     navigation.dispatch(action);
-    commit(discardDraft, draft);
+    commit(deleteDraft, draft);
   }
 
   usePreventRemove(true, ({ data: { action } }) => {

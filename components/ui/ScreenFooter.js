@@ -4,7 +4,7 @@ import omit from 'lodash/omit.js';
 import { useEffect, useId, useState } from 'react';
 import { View } from 'react-native';
 import { usePageStyle } from '../../hooks/usePageStyle.js';
-import { BORDER_WIDTH, MAX_HEADER_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
+import { BORDER_WIDTH, REDUCED_MAX_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
 import { useOverlayStore } from '../../providers/OverlayProvider.js';
 import { Column } from './Layout.js';
 import { MaxFontScaleContext } from './MaxFontScaleContext.js';
@@ -42,7 +42,7 @@ export function ScreenFooter({ onLayout, children }) {
 
   return (
     <View style={styles.footer} onLayout={handleLayout}>
-      <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+      <MaxFontScaleContext value={REDUCED_MAX_FONT_SCALE}>
         <Column style={pageStyle}>{children}</Column>
       </MaxFontScaleContext>
     </View>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MAX_HEADER_FONT_SCALE, MIN_TOUCH_SIZE, SPACE } from '../../lib/design/metrics.js';
+import { REDUCED_MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACE } from '../../lib/design/metrics.js';
 import { Icon } from './Icon.js';
 import { RoundButton } from './RoundButton.js';
 import { TextInput } from './TextInput.js';
@@ -24,7 +24,7 @@ export function SearchInput({ label, value, onChangeText, ...inputProps }) {
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
-      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
       leftIcon={<Icon name="search" tone="muted" />}
       leftIconContainerStyle={styles.searchIcon}
       rightIcon={value === '' ? undefined : clearButton}

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePageStyle } from '../../hooks/usePageStyle.js';
-import { CORNER_RADIUS, MAX_HEADER_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
+import { CORNER_RADIUS, REDUCED_MAX_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
 import { Backdrop } from './Backdrop.js';
 import { layoutStyles, Row } from './Layout.js';
 import { MaxFontScaleContext } from './MaxFontScaleContext.js';
@@ -42,7 +42,7 @@ export function Sheet({ title, footer, onClose, children }) {
           style={[pageStyle, styles.sheet, insetStyle]}
         >
           <Row>
-            <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+            <MaxFontScaleContext value={REDUCED_MAX_FONT_SCALE}>
               <ModalHeading style={layoutStyles.fill}>{title}</ModalHeading>
             </MaxFontScaleContext>
             <RoundButton icon="x" label={t('common.close')} onPress={onClose} />
@@ -50,7 +50,7 @@ export function Sheet({ title, footer, onClose, children }) {
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>{footer}</MaxFontScaleContext>
+          <MaxFontScaleContext value={REDUCED_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
         </Animated.View>
       </KeyboardAvoidingView>
     </ModalPortal>

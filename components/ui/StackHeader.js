@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { usePageStyle } from '../../hooks/usePageStyle.js';
-import { MAX_HEADER_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
+import { REDUCED_MAX_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
 import { layoutStyles, Row } from './Layout.js';
 import { RoundButton } from './RoundButton.js';
 import { Text } from './Text.js';
@@ -21,7 +21,7 @@ export function StackHeader({ title, subtitle, onBack, children }) {
           role="heading"
           variant="section"
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
         >
           {title}
         </Text>
@@ -30,7 +30,7 @@ export function StackHeader({ title, subtitle, onBack, children }) {
             variant="secondary"
             tone="muted"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
           >
             {subtitle}
           </Text>

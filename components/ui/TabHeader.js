@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { usePageStyle } from '../../hooks/usePageStyle.js';
-import { MAX_HEADER_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
+import { REDUCED_MAX_FONT_SCALE, SPACE } from '../../lib/design/metrics.js';
 import { layoutStyles, Row } from './Layout.js';
 import { MaxFontScaleContext } from './MaxFontScaleContext.js';
 import { Text } from './Text.js';
@@ -9,7 +9,7 @@ import { Text } from './Text.js';
 export function TabHeader({ overline, title, children }) {
   const pageStyle = usePageStyle();
   return (
-    <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+    <MaxFontScaleContext value={REDUCED_MAX_FONT_SCALE}>
       <Row style={[pageStyle, styles.header]}>
         <View style={layoutStyles.fill}>
           {overline && (

@@ -8,7 +8,7 @@ import { usePageStyle } from '../../hooks/usePageStyle.js';
 import {
   BORDER_WIDTH,
   CORNER_RADIUS,
-  MAX_HEADER_FONT_SCALE,
+  REDUCED_MAX_FONT_SCALE,
   SPACE,
   TAB_BAR_HEIGHT,
 } from '../../lib/design/metrics.js';
@@ -70,7 +70,7 @@ export function Toast() {
       offset={{ opened: insets.bottom }}
       style={[pageStyle, styles.container, { bottom: insets.bottom + bottomMargin }]}
     >
-      <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+      <MaxFontScaleContext value={REDUCED_MAX_FONT_SCALE}>
         <Row gap="xs" style={[styles.toast, toneStyle]}>
           <Text role="alert" variant="secondaryStrong" tone={tone} style={styles.message}>
             {message}

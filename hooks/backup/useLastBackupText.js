@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatTimestamp } from '../../lib/backup/backupText.js';
+import { formatTimestamp } from '../../lib/dates/dateText.js';
 import { useSettings } from '../useRecords.js';
 
 /** The text says "created", since the share sheet does not report whether it saved the file. */

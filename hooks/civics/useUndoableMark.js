@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { invertChanges } from '../../lib/civics/markOperations.js';
+import { invertChanges } from '../../lib/storage/undo.js';
 import { useAsyncAction } from '../useAsyncAction.js';
 import { useCommit } from '../useCommit.js';
 import { useSelectionFeedback } from '../useSelectionFeedback.js';

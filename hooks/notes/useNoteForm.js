@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { deleteNoteDraft, saveNoteDraft } from '../../lib/notes/noteDrafts.js';
+import { saveNoteDraft } from '../../lib/notes/noteDrafts.js';
 import { saveNote } from '../../lib/notes/noteOperations.js';
 import { getNoteValues, noteFormSchema } from '../../lib/notes/noteSchema.js';
+import { deleteDraft } from '../../lib/storage/deleteDraft.js';
 import { useToday } from '../../providers/ClockProvider.js';
 import { useCommit } from '../useCommit.js';
 import { useRecordId } from '../useRecordId.js';
@@ -28,7 +29,7 @@ export function useNoteForm(caseId, note) {
   );
 
   async function discardDraft() {
-    if (await commit(deleteNoteDraft, reference)) {
+    if (await commit(deleteDraft, reference)) {
       form.reset(getNoteValues(baseNote ?? newNoteValues));
       setIsResumed(false);
     }

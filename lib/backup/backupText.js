@@ -1,13 +1,7 @@
 import ceil from 'lodash/ceil.js';
-import { toLocalDateTime } from '../dates/calendarDates.js';
-import { formatLocalDateTime } from '../dates/dateText.js';
 import { CASE_CONTENT_COLLECTIONS } from '../storage/collections.js';
 import { BYTES_PER_MEGABYTE } from '../storage/storageFormat.js';
 import { countRecords } from './backupSummary.js';
-
-export function formatTimestamp(timestamp) {
-  return formatLocalDateTime(toLocalDateTime(new Date(timestamp)));
-}
 
 export function formatFileSize(sizeBytes, t) {
   return t('backup.fileSize', { megabytes: ceil(sizeBytes / BYTES_PER_MEGABYTE, 1) });

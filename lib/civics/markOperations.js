@@ -1,4 +1,4 @@
-import { putRecord, removeRecord, selectPreviousRecord } from '../storage/changeSet.js';
+import { putRecord, removeRecord } from '../storage/changeSet.js';
 import { selectRecord, selectRecords } from '../storage/selectors.js';
 import { SAVED_QUIZ_MODES } from './civicsSchemas.js';
 import { formatMemoryStateId, getNextMemoryState } from './memoryStates.js';
@@ -33,12 +33,4 @@ export function saveQuizMark(state, quiz, context) {
   const hasResult = isQuizFinished(quiz) && SAVED_QUIZ_MODES.includes(quiz.quizMode);
   const resultChanges = hasResult ? addQuizResult(state, quiz, context) : [];
   return [...saveMark(state, mark, context), ...resultChanges];
-}
-
-/** Returns the change set that restores `state` after `changes` are applied to it. */
-export function invertChanges(state, changes) {
-  return changes.map((change) => ({
-    ...change,
-    record: selectPreviousRecord(state, change) ?? null,
-  }));
 }

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { countDaysBetween, joinDateTime, splitDateTime } from './calendarDates.js';
+import { countDaysBetween, joinDateTime, splitDateTime, toLocalDateTime } from './calendarDates.js';
 
 // This date has no daylight-saving change, so every time exists on it.
 const REFERENCE_DATE = '2025-01-10';
@@ -43,4 +43,9 @@ export function formatCountdown(date, today, t) {
     return t('dates.today');
   }
   return t(dayCount > 0 ? 'dates.inDays' : 'dates.daysAgo', { count: Math.abs(dayCount) });
+}
+
+/** Formats a UTC timestamp in the device's time zone, like `formatLocalDateTime`. */
+export function formatTimestamp(timestamp) {
+  return formatLocalDateTime(toLocalDateTime(parseISO(timestamp)));
 }

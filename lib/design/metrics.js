@@ -18,4 +18,4 @@ export const MAX_FONT_SCALE = 2;
 
 // A fixed header or footer that scaled fully would leave little room for the content. Grids and
 // already large text share this limit.
-export const MAX_HEADER_FONT_SCALE = 1.4;
+export const REDUCED_MAX_FONT_SCALE = 1.4;

@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
-import { putRecord, removeRecordIfExists } from '../storage/changeSet.js';
+import { putRecord } from '../storage/changeSet.js';
+import { deleteDraft } from '../storage/deleteDraft.js';
 import { selectRecord, selectRecords } from '../storage/selectors.js';
 import { getNoteValues } from './noteSchema.js';
 
@@ -8,10 +9,6 @@ export function selectNoteDraft(state, caseId, note) {
   return selectRecords(state, 'drafts', caseId).find((draft) =>
     note === undefined ? draft.isNewNote : draft.id === note.id,
   );
-}
-
-export function deleteNoteDraft(state, reference) {
-  return removeRecordIfExists(state, 'drafts', reference);
 }
 
 /**
@@ -26,7 +23,7 @@ export function saveNoteDraft(state, { id, caseId, baseNote, values }) {
   const isNewNote = baseNote === undefined;
   const isEmpty = isNewNote ? values.text.trim() === '' : isEqual(values, getNoteValues(baseNote));
   if (isEmpty) {
-    return deleteNoteDraft(state, { id, caseId });
+    return deleteDraft(state, { id, caseId });
   }
   const { isSample } = caseRecord;
   return [putRecord('drafts', { ...values, id, caseId, draftType: 'note', isNewNote, isSample })];

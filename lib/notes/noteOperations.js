@@ -1,12 +1,12 @@
 import { putRecord, removeRecord } from '../storage/changeSet.js';
+import { deleteDraft } from '../storage/deleteDraft.js';
 import { requireRecord, selectRecord } from '../storage/selectors.js';
-import { deleteNoteDraft } from './noteDrafts.js';
 
 /** Creates or updates the note `id`, and deletes its draft. */
 export function saveNote(state, { id, caseId, values }) {
   const { isSample } = requireRecord(state, 'cases', { id: caseId });
   const baseRecord = selectRecord(state, 'notes', { id, caseId }) ?? { id, caseId, isSample };
-  return [putRecord('notes', { ...baseRecord, ...values }), ...deleteNoteDraft(state, baseRecord)];
+  return [putRecord('notes', { ...baseRecord, ...values }), ...deleteDraft(state, baseRecord)];
 }
 
 /** Sets `isPinned` on the note's draft too, since saving that draft would otherwise revert it. */
@@ -18,5 +18,5 @@ export function setNotePinned(state, { id, caseId, isPinned }) {
 }
 
 export function deleteNote(state, reference) {
-  return [removeRecord('notes', reference), ...deleteNoteDraft(state, reference)];
+  return [removeRecord('notes', reference), ...deleteDraft(state, reference)];
 }

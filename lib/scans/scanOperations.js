@@ -2,7 +2,7 @@
 import { completeItemWithDocument } from '../checklists/checklistOperations.js';
 import { saveDocument } from '../documents/documentOperations.js';
 import { createSizeLimitError, exceedsSizeLimit } from '../documents/documentSize.js';
-import { putRecord, removeRecord, removeRecordIfExists } from '../storage/changeSet.js';
+import { putRecord, removeRecord } from '../storage/changeSet.js';
 import { requireRecord, selectRecord } from '../storage/selectors.js';
 import { insertPages, isDraftEmpty } from './scanDrafts.js';
 
@@ -48,10 +48,6 @@ export function movePage(state, { id, caseId, pageId, toIndex }) {
 
 export function deletePage(state, { id, caseId, pageId }) {
   return updatePages(state, { id, caseId }, (pages) => pages.filter((page) => page.id !== pageId));
-}
-
-export function discardDraft(state, reference) {
-  return removeRecordIfExists(state, 'drafts', reference);
 }
 
 /** Replaces the draft with its document, and completes the checklist item that it was made for. */

@@ -21,3 +21,11 @@ export function reinsertRecords(state, removedRecords) {
       putRecord(collection, clearMissingDocumentLink(state, record)),
     );
 }
+
+/** Returns the change set that restores `state` after `changes` are applied to it. */
+export function invertChanges(state, changes) {
+  return changes.map((change) => ({
+    ...change,
+    record: selectPreviousRecord(state, change) ?? null,
+  }));
+}

@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import range from 'lodash/range.js';
-import { invertChanges, saveMark, saveQuizMark } from '../../../lib/civics/markOperations.js';
+import { saveMark, saveQuizMark } from '../../../lib/civics/markOperations.js';
 import { MAX_RESULT_COUNT } from '../../../lib/civics/quizResults.js';
 import { createQuiz } from '../../../lib/civics/quizzes.js';
 import { addCalendarDays } from '../../../lib/dates/calendarDates.js';
 import { applyChanges } from '../../../lib/storage/changeSet.js';
 import { MAX_VALUE_BYTES } from '../../../lib/storage/storageFormat.js';
+import { invertChanges } from '../../../lib/storage/undo.js';
 import {
   buildMemoryState,
   buildQuizResult,

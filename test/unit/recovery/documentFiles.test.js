@@ -5,7 +5,7 @@ import { deleteDocument } from '../../../lib/documents/documentOperations.js';
 import { UNKNOWN_PAGE_COUNT } from '../../../lib/documents/pageCount.js';
 import { captureIntoDraft } from '../../../lib/scans/capture.js';
 import { createDraft } from '../../../lib/scans/scanDrafts.js';
-import { discardDraft } from '../../../lib/scans/scanOperations.js';
+import { deleteDraft } from '../../../lib/storage/deleteDraft.js';
 import { createJpegBytes, createPdfBytes } from '../../support/fileContents.js';
 import { recoverDevice, seedDevice } from '../../support/recovery.js';
 import { enterBackground } from '../../support/repository.js';
@@ -98,7 +98,7 @@ test('a scan draft that was discarded after the snapshot is not recovered', asyn
   services.pickers.queueSelection(createPhotos(1));
   await captureIntoDraft(services, repository, { draft, source: 'photos' });
   await enterBackground(repository, services);
-  await repository.commit(discardDraft, draft);
+  await repository.commit(deleteDraft, draft);
   device.storedTextByName.clear();
 
   const { listCollection } = await recoverDevice(device);

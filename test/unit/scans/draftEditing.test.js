@@ -6,7 +6,8 @@ import { deleteDocument, saveDocument } from '../../../lib/documents/documentOpe
 import { listDocumentPaths } from '../../../lib/documents/documentPaths.js';
 import { FULL_CROP_RECT, rotateLeft } from '../../../lib/scans/cropRect.js';
 import { openScanAsDraft, transformPage } from '../../../lib/scans/draftEditing.js';
-import { deletePage, discardDraft } from '../../../lib/scans/scanOperations.js';
+import { deletePage } from '../../../lib/scans/scanOperations.js';
+import { deleteDraft } from '../../../lib/storage/deleteDraft.js';
 import { buildChecklistItem, buildProfile } from '../../support/records.js';
 import { createPhotos, createScanFixture } from '../../support/scans.js';
 
@@ -30,7 +31,7 @@ async function createEditedScan() {
 test('discarding an edit leaves the saved scan unchanged', async () => {
   const { repository, savedDocument, listAllFiles, listCollection } = await createEditedScan();
 
-  await repository.commit(discardDraft, savedDocument);
+  await repository.commit(deleteDraft, savedDocument);
 
   assert.deepEqual(listCollection('documents'), [savedDocument]);
   assert.deepEqual(new Set(await listAllFiles()), new Set(listDocumentPaths(savedDocument)));
