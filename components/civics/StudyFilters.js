@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { STATUS_FILTERS } from '../../lib/civics/studyList.js';
 import { FilterChips } from '../ui/FilterChips.js';
 import { Column } from '../ui/Layout.js';
+import { OptionPicker } from '../ui/OptionPicker.js';
 import { SearchInput } from '../ui/SearchInput.js';
-import { Select } from '../ui/Select.js';
 
 /** Edits `filters`, which is `{ query, category, statusFilter }`. */
 export function StudyFilters({ categories, filters, onChange }) {
@@ -24,7 +24,7 @@ export function StudyFilters({ categories, filters, onChange }) {
         value={filters.query}
         onChangeText={(query) => onChange({ ...filters, query })}
       />
-      <Select
+      <OptionPicker
         label={t('civics.study.categoryFilter')}
         icon="list"
         options={[{ value: null, label: t('civics.study.allCategories') }, ...categoryOptions]}

@@ -6,7 +6,7 @@ import { PickerButton } from './PickerButton.js';
  * Chooses one of `options`, each `{ value, label, description }`, in a sheet. `extraActions` are
  * `ActionSheet` actions that follow the options.
  */
-export function Select({
+export function OptionPicker({
   label,
   icon,
   placeholder,
