@@ -12,15 +12,15 @@ export async function launchScheduler({ repository, services }) {
   return scheduler;
 }
 
-/** Stores `records` with `case-1` and schedules them. `commit` also awaits the reconciliation. */
+/** Stores `records` with `case-1` and schedules them. */
 export async function seedSchedule(records, services = createServicesWithPermission('granted')) {
   const { repository } = await seedRepository({ cases: [buildCase()], ...records }, services);
   const scheduler = await launchScheduler({ repository, services });
 
-  async function commit(operation, input) {
+  async function commitAndReconcile(operation, input) {
     await repository.commit(operation, input);
     await scheduler.reconcileSchedule();
   }
 
-  return { services, repository, scheduler, commit };
+  return { services, repository, scheduler, commitAndReconcile };
 }

@@ -10,7 +10,7 @@ const REFERENCE = { id: 'milestone-1', caseId: 'case-1' };
 
 async function scheduleMilestone(values) {
   const schedule = await seedSchedule({ milestones: [buildMilestone({ type: 'deadline' })] });
-  await schedule.commit(saveMilestone, {
+  await schedule.commitAndReconcile(saveMilestone, {
     ...REFERENCE,
     values: { notificationOffsetDays: [7, 1], ...values },
   });
@@ -48,9 +48,12 @@ test('a timed appointment notifies 2 hours before it starts', async () => {
 });
 
 test('an interview moved by a week has no notification for its old date', async () => {
-  const { services, commit } = await scheduleMilestone({ type: 'interview', date: '2027-03-10' });
+  const { services, commitAndReconcile } = await scheduleMilestone({
+    type: 'interview',
+    date: '2027-03-10',
+  });
 
-  await commit(saveMilestone, { ...REFERENCE, values: { date: '2027-03-17' } });
+  await commitAndReconcile(saveMilestone, { ...REFERENCE, values: { date: '2027-03-17' } });
 
   assert.deepEqual(listScheduledTimes(services), [
     '2027-03-10T09:00',
@@ -60,9 +63,12 @@ test('an interview moved by a week has no notification for its old date', async 
 });
 
 test('the notification titles of a moved interview count from its new date', async () => {
-  const { services, commit } = await scheduleMilestone({ type: 'interview', date: '2027-03-10' });
+  const { services, commitAndReconcile } = await scheduleMilestone({
+    type: 'interview',
+    date: '2027-03-10',
+  });
 
-  await commit(saveMilestone, { ...REFERENCE, values: { date: '2027-03-17' } });
+  await commitAndReconcile(saveMilestone, { ...REFERENCE, values: { date: '2027-03-17' } });
 
   assert.deepEqual(listTitles(services), [
     'Interview in 7 days',
@@ -88,10 +94,13 @@ test('an appointment entered 40 minutes ahead notifies before it starts', async 
 });
 
 test('an appointment that gets a 09:00 start time at 08:00 notifies before it starts', async () => {
-  const { services, commit } = await scheduleMilestone({ type: 'appointment', date: '2027-01-08' });
+  const { services, commitAndReconcile } = await scheduleMilestone({
+    type: 'appointment',
+    date: '2027-01-08',
+  });
   services.clock.setDateTime('2027-01-08T08:00');
 
-  await commit(saveMilestone, { ...REFERENCE, values: { startTime: '09:00' } });
+  await commitAndReconcile(saveMilestone, { ...REFERENCE, values: { startTime: '09:00' } });
 
   assert.deepEqual(listScheduledTimes(services), ['2027-01-08T08:30']);
 });
@@ -121,9 +130,12 @@ test('snoozing past a deadline keeps its regular notifications', async () => {
 
 test('the expiry of a document without a case notifies', async () => {
   const passport = buildDocument({ caseId: null, expiryDate: '2027-12-01' });
-  const { services, commit } = await seedSchedule({ documents: [passport] });
+  const { services, commitAndReconcile } = await seedSchedule({ documents: [passport] });
 
-  await commit(saveDocument, { ...passport, values: { notificationOffsetDays: [180] } });
+  await commitAndReconcile(saveDocument, {
+    ...passport,
+    values: { notificationOffsetDays: [180] },
+  });
 
   assert.deepEqual(listTitles(services), [
     'Document expiration in 180 days',

@@ -14,11 +14,11 @@ async function rejectCall() {
 }
 
 test('an edit that leaves the schedule unchanged makes no schedule or cancel call', async (context) => {
-  const { services, commit } = await seedSchedule(RECORDS);
+  const { services, commitAndReconcile } = await seedSchedule(RECORDS);
   const schedule = context.mock.method(services.notifications, 'scheduleNotification');
   const cancel = context.mock.method(services.notifications, 'cancelNotification');
 
-  await commit(saveReminder, { ...REMINDER, values: { title: 'Renamed' } });
+  await commitAndReconcile(saveReminder, { ...REMINDER, values: { title: 'Renamed' } });
 
   assert.equal(schedule.mock.callCount() + cancel.mock.callCount(), 0);
 });
@@ -74,10 +74,10 @@ test('a notification that the system has yet to deliver is not canceled', async 
 });
 
 test('a late notification is canceled with its reminder', async () => {
-  const { services, commit } = await seedSchedule(RECORDS);
+  const { services, commitAndReconcile } = await seedSchedule(RECORDS);
   services.clock.setDateTime('2027-02-01T09:20');
 
-  await commit(deleteReminder, REMINDER);
+  await commitAndReconcile(deleteReminder, REMINDER);
 
   assert.deepEqual(listScheduledTimes(services), []);
 });

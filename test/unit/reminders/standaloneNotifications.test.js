@@ -81,29 +81,29 @@ test('a sample reminder schedules nothing', async () => {
 
 test('a reminder moved out of a sample case is scheduled', async () => {
   const reminder = buildReminder({ isSample: true });
-  const { services, commit } = await seedSchedule({
+  const { services, commitAndReconcile } = await seedSchedule({
     cases: [buildCase({ isSample: true })],
     reminders: [reminder],
   });
 
-  await commit(saveReminder, { ...reminder, values: { caseId: null } });
+  await commitAndReconcile(saveReminder, { ...reminder, values: { caseId: null } });
 
   assert.deepEqual(listScheduledTimes(services), [reminder.fireAt]);
 });
 
 test('a new time reopens a done reminder', async () => {
   const reminder = buildReminder({ done: true });
-  const { services, commit } = await seedSchedule({ reminders: [reminder] });
+  const { services, commitAndReconcile } = await seedSchedule({ reminders: [reminder] });
 
-  await commit(saveReminder, { ...reminder, values: { fireAt: '2027-05-01T08:00' } });
+  await commitAndReconcile(saveReminder, { ...reminder, values: { fireAt: '2027-05-01T08:00' } });
 
   assert.deepEqual(listScheduledTimes(services), ['2027-05-01T08:00']);
 });
 
 test('completing one occurrence cancels only its notification', async () => {
-  const { services, commit } = await seedSchedule({ reminders: [WEEKLY_REMINDER] });
+  const { services, commitAndReconcile } = await seedSchedule({ reminders: [WEEKLY_REMINDER] });
 
-  await commit(completeEntry, {
+  await commitAndReconcile(completeEntry, {
     ...WEEKLY_REMINDER,
     collection: 'reminders',
     occurrence: '2027-01-11T09:00',
@@ -113,9 +113,12 @@ test('completing one occurrence cancels only its notification', async () => {
 });
 
 test('a snooze moves one occurrence and leaves the later ones', async () => {
-  const { services, commit } = await seedSchedule({ reminders: [WEEKLY_REMINDER] });
+  const { services, commitAndReconcile } = await seedSchedule({ reminders: [WEEKLY_REMINDER] });
 
-  await commit(snoozeReminder, { ...WEEKLY_REMINDER, snoozedUntil: '2027-01-12T09:00' });
+  await commitAndReconcile(snoozeReminder, {
+    ...WEEKLY_REMINDER,
+    snoozedUntil: '2027-01-12T09:00',
+  });
 
   assert.deepEqual(listScheduledTimes(services).slice(0, 2), [
     '2027-01-12T09:00',
