@@ -3,10 +3,10 @@ import { useRepository } from '../providers/RecordsProvider.js';
 import { useErrorReporter } from './useErrorReporter.js';
 
 /**
- * Returns `commit(operation, input)`, which resolves to whether the change was stored. A failure is
- * shown to the user.
+ * Returns `commit(operation, input)`, which resolves to `{ previousState, changes }` once the
+ * change is stored. After a failure, which is shown to the user, it resolves to null.
  */
-export function useCommit() {
+export function useCommitResult() {
   const repository = useRepository();
   const overlayStore = useOverlayStore();
   const reportError = useErrorReporter();
@@ -17,11 +17,16 @@ export function useCommit() {
       overlayStore.setState({ toast: null });
     }
     try {
-      await repository.commit(operation, input);
-      return true;
+      return await repository.commit(operation, input);
     } catch (error) {
       reportError(error);
-      return false;
+      return null;
     }
   };
+}
+
+/** Like `useCommitResult`, but `commit` resolves to whether the change was stored. */
+export function useCommit() {
+  const commit = useCommitResult();
+  return async (operation, input) => (await commit(operation, input)) !== null;
 }

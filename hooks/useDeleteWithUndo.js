@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { listRemovedRecords, reinsertRecords } from '../lib/storage/undo.js';
-import { useCommit } from './useCommit.js';
+import { useCommitResult } from './useCommit.js';
 import { useToast } from './useToast.js';
 
 /**
@@ -9,19 +9,16 @@ import { useToast } from './useToast.js';
  */
 export function useDeleteWithUndo() {
   const { t } = useTranslation();
-  const commit = useCommit();
+  const commit = useCommitResult();
   const showToast = useToast();
 
   return async (operation, input, message) => {
-    let removedRecords = [];
-    function deleteAndCaptureRecords(state, operationInput, context) {
-      const changes = operation(state, operationInput, context);
-      removedRecords = listRemovedRecords(state, changes);
-      return changes;
+    const result = await commit(operation, input);
+    if (result === null) {
+      return;
     }
-
-    const isDeleted = await commit(deleteAndCaptureRecords, input);
-    if (isDeleted && removedRecords.length > 0) {
+    const removedRecords = listRemovedRecords(result.previousState, result.changes);
+    if (removedRecords.length > 0) {
       showToast({
         message,
         action: { title: t('common.undo'), onPress: () => commit(reinsertRecords, removedRecords) },

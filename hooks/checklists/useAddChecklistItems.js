@@ -3,7 +3,7 @@ import {
   addChecklistItems,
   deleteChecklistItems,
 } from '../../lib/checklists/checklistOperations.js';
-import { useCommit } from '../useCommit.js';
+import { useCommitResult } from '../useCommit.js';
 import { useToast } from '../useToast.js';
 
 /**
@@ -12,19 +12,14 @@ import { useToast } from '../useToast.js';
  */
 export function useAddChecklistItems(caseId) {
   const { t } = useTranslation();
-  const commit = useCommit();
+  const commit = useCommitResult();
   const showToast = useToast();
 
   return async (texts) => {
-    let addedItems = [];
-    function addAndCaptureItems(state, input, context) {
-      const changes = addChecklistItems(state, input, context);
-      addedItems = changes.map(({ record }) => record);
-      return changes;
-    }
-
-    const isSaved = await commit(addAndCaptureItems, { caseId, texts });
+    const result = await commit(addChecklistItems, { caseId, texts });
+    const isSaved = result !== null;
     if (isSaved && texts.length > 1) {
+      const addedItems = result.changes.map(({ record }) => record);
       showToast({
         message: t('checklists.added', { count: texts.length }),
         action: {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { invertChanges } from '../../lib/storage/undo.js';
 import { useAsyncAction } from '../useAsyncAction.js';
-import { useCommit } from '../useCommit.js';
+import { useCommitResult } from '../useCommit.js';
 import { useSelectionFeedback } from '../useSelectionFeedback.js';
 
 /**
@@ -9,25 +9,20 @@ import { useSelectionFeedback } from '../useSelectionFeedback.js';
  * functions ignore a call made while either is pending.
  */
 export function useUndoableMark() {
-  const commit = useCommit();
+  const commit = useCommitResult();
   const playSelectionFeedback = useSelectionFeedback();
   const [undoChanges, setUndoChanges] = useState(null);
   const [wasUndone, setWasUndone] = useState(false);
-  const [commitUnlessPending] = useAsyncAction(async (operation, onStored) => {
-    if (await commit(operation)) {
-      onStored();
+  const [commitUnlessPending] = useAsyncAction(async (operation, input, onStored) => {
+    const result = await commit(operation, input);
+    if (result !== null) {
+      onStored(result);
     }
   });
 
   function commitMark(operation, input, onStored) {
-    let inverseChanges;
-    const runOperation = (state, _, context) => {
-      const changes = operation(state, input, context);
-      inverseChanges = invertChanges(state, changes);
-      return changes;
-    };
-    return commitUnlessPending(runOperation, () => {
-      setUndoChanges(inverseChanges);
+    return commitUnlessPending(operation, input, ({ previousState, changes }) => {
+      setUndoChanges(invertChanges(previousState, changes));
       setWasUndone(false);
       playSelectionFeedback();
       onStored();
@@ -36,7 +31,7 @@ export function useUndoableMark() {
 
   function undoMark(onStored) {
     const getUndoChanges = () => undoChanges;
-    return commitUnlessPending(getUndoChanges, () => {
+    return commitUnlessPending(getUndoChanges, undefined, () => {
       setUndoChanges(null);
       setWasUndone(true);
       onStored();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isActiveReminder } from '../../lib/reminders/notificationEvents.js';
 import { useNotificationScheduler } from '../../providers/NotificationsProvider.js';
-import { useCommit } from '../useCommit.js';
+import { useCommitResult } from '../useCommit.js';
 import { useToast } from '../useToast.js';
 
 function storesActiveReminder({ collection, record }) {
@@ -14,7 +14,7 @@ function storesActiveReminder({ collection, record }) {
  */
 export function useCommitWithReminder() {
   const { t } = useTranslation();
-  const commit = useCommit();
+  const commit = useCommitResult();
   const showToast = useToast();
   const scheduler = useNotificationScheduler();
 
@@ -28,17 +28,10 @@ export function useCommitWithReminder() {
   }
 
   return async (operation, input) => {
-    let hasActiveReminder = false;
-    function runAndInspectOperation(state, operationInput, context) {
-      const changes = operation(state, operationInput, context);
-      hasActiveReminder = changes.some(storesActiveReminder);
-      return changes;
-    }
-
-    const isSaved = await commit(runAndInspectOperation, input);
-    if (isSaved && hasActiveReminder) {
+    const result = await commit(operation, input);
+    if (result?.changes.some(storesActiveReminder)) {
       await enableNotifications();
     }
-    return isSaved;
+    return result !== null;
   };
 }

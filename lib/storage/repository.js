@@ -90,7 +90,7 @@ export function createRepository(services) {
     const context = createOperationContext(services);
     const requestedChanges = operation(previousState, input, context);
     if (requestedChanges.length === 0) {
-      return;
+      return { previousState, changes: requestedChanges };
     }
     const changes = prepareChanges(previousState, requestedChanges, context.timestamp);
     const state = applyChanges(previousState, changes);
@@ -102,6 +102,7 @@ export function createRepository(services) {
     for (const listener of commitListeners) {
       await runAfterCommitPoint(() => listener({ previousState, state, changes }));
     }
+    return { previousState, changes: requestedChanges };
   }
 
   return {
@@ -116,7 +117,8 @@ export function createRepository(services) {
 
     /**
      * Calls `operation(state, input, context)` on the latest state and stores the change set that
-     * it returns. `context` is `{ timestamp, currentDateTime, createId }`. If the promise rejects,
+     * it returns. `context` is `{ timestamp, currentDateTime, createId }`. Resolves to
+     * `{ previousState, changes }`, the operation's `state` and result. If the promise rejects,
      * nothing was stored.
      */
     commit: (operation, input) => enqueueTask(commitOperation, operation, input),

@@ -21,6 +21,16 @@ test('a committed change survives a relaunch', async () => {
   assert.deepEqual(relaunched.store.getState(), repository.store.getState());
 });
 
+test("a commit resolves to its operation's state and change set", async () => {
+  const { repository } = await seedRepository(RECORDS);
+  const previousState = repository.store.getState();
+  const changes = [putRecord('notes', buildNote())];
+
+  const result = await repository.commit(() => changes);
+
+  assert.deepEqual(result, { previousState, changes });
+});
+
 test('an edit writes only the journal and the keys of its own case', async (context) => {
   const { repository, services } = await seedRepository(RECORDS);
   const multiSet = context.mock.method(services.keyValueStorage, 'multiSet');
